@@ -1,0 +1,2 @@
+class GatewayError(Exception):
+    """The remote system did not accept the message. Sending it again may succeed."""

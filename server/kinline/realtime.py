@@ -1,0 +1,70 @@
+"""The Socket.IO server and the only function that emits events."""
+
+from collections.abc import Iterable
+from typing import ClassVar
+
+from flask import Flask
+from flask_socketio import SocketIO
+from socketio import Manager, RedisManager
+
+from kinline.config import Config
+from kinline.db import run_after_commit
+from kinline.schemas import Schema
+
+MAX_EVENT_BYTES = 256 * 1024
+
+socketio = SocketIO()
+
+
+class ServerEvent(Schema):
+    """A payload that the server emits. Every subclass is listed in the OpenAPI file."""
+
+    event_name: ClassVar[str]
+
+
+class ClientEvent(Schema):
+    """A payload that an app or a device emits. Every subclass is listed in the OpenAPI file."""
+
+    event_name: ClassVar[str]
+
+
+class _DisconnectingManager(Manager):  # type: ignore[misc]
+    def close_room(self, room: str, namespace: str) -> None:
+        for socket_id, _ in list(self.get_participants(namespace, room)):
+            self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
+
+
+class _ClientManager(RedisManager, _DisconnectingManager):  # type: ignore[misc]
+    """`RedisManager` relays `close_room` to every process, where it disconnects the sockets."""
+
+
+def init_realtime(app: Flask, config: Config) -> None:
+    socketio.init_app(
+        app,
+        async_mode=config.socket_async_mode,
+        client_manager=_ClientManager(
+            config.redis_url,
+            channel=f"{config.redis_key_prefix}socketio",
+            redis_options={"socket_connect_timeout": 1},
+        ),
+        cors_allowed_origins=config.socket_allowed_origins,
+        transports=["websocket"],
+        max_http_buffer_size=MAX_EVENT_BYTES,
+        # Handles one socket's events in the order in which they were sent.
+        async_handlers=False,
+    )
+
+
+def publish_event(rooms: Iterable[str], event: ServerEvent) -> None:
+    """Emit `event` to `rooms` after the transaction commits."""
+    room_list = list(rooms)
+    # `emit(to=[])` broadcasts to every client.
+    if not room_list:
+        return
+    payload = event.model_dump(mode="json", by_alias=True)
+    run_after_commit(lambda: socketio.emit(event.event_name, payload, to=room_list))
+
+
+def disconnect_room(room: str) -> None:
+    """Close the sockets in `room`, in every process, after the transaction commits."""
+    run_after_commit(lambda: socketio.close_room(room, namespace="/"))
