@@ -1,0 +1,78 @@
+"""The one check between an account and a phone's data."""
+
+from collections.abc import Callable, Collection
+from dataclasses import dataclass
+from functools import wraps
+from typing import Any, TypeVar
+from uuid import UUID
+
+from flask import request
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from kinline.db import db
+from kinline.errors import ForbiddenError, NotFoundError
+from kinline.modules.accounts.auth import get_current_account
+from kinline.modules.accounts.models import Account
+from kinline.modules.phones.models import IS_ACTIVE_MEMBER, ManagedPhone, Membership, Role
+
+# One message for both causes, so that an outsider cannot tell them apart.
+NOT_FOUND_MESSAGE = "resource is missing, or the account is not a member of its phone"
+
+ResultT = TypeVar("ResultT")
+
+
+@dataclass(frozen=True)
+class PhoneAccess:
+    """Proof that `account` may act on `phone`."""
+
+    phone: ManagedPhone
+    account: Account
+    membership: Membership
+
+
+def authorize_phone(
+    account: Account, phone_id: UUID, roles: Collection[Role], *, lock: bool
+) -> PhoneAccess:
+    """Raise 404 unless `account` is a member of the phone, and 403 unless it has one of `roles`.
+
+    With `lock`, the membership is read after the phone's row lock is acquired, so a request
+    that waited for a concurrent removal is refused.
+    """
+    is_member = (
+        Membership.phone_id == phone_id,
+        Membership.account_id == account.id,
+        IS_ACTIVE_MEMBER,
+    )
+    if lock:
+        db.session.execute(
+            select(ManagedPhone.id)
+            .join(Membership)
+            .where(*is_member)
+            .with_for_update(of=ManagedPhone, key_share=True)
+        )
+    membership = db.session.scalar(
+        select(Membership).where(*is_member).options(joinedload(Membership.phone, innerjoin=True))
+    )
+    if membership is None:
+        raise NotFoundError(NOT_FOUND_MESSAGE)
+    if membership.role not in roles:
+        raise ForbiddenError(f"role={membership.role} is not in [{', '.join(roles)}]")
+    return PhoneAccess(membership.phone, account, membership)
+
+
+def require_role(
+    roles: Collection[Role],
+) -> Callable[[Callable[..., ResultT]], Callable[..., ResultT]]:
+    """Replace a view's `phone_id` argument with `access`. Requests that write lock the phone."""
+
+    def decorate_view(view: Callable[..., ResultT]) -> Callable[..., ResultT]:
+        @wraps(view)
+        def call_view(phone_id: UUID, **view_arguments: Any) -> ResultT:
+            is_write = request.method not in ("GET", "HEAD")
+            access = authorize_phone(get_current_account(), phone_id, roles, lock=is_write)
+            return view(access=access, **view_arguments)
+
+        return call_view
+
+    return decorate_view
