@@ -1,0 +1,80 @@
+"""Bearer authentication of a managed phone's requests."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from apiflask import HTTPTokenAuth
+from sqlalchemy import or_, select, update
+
+from kinline.clock import get_current_time
+from kinline.db import db
+from kinline.errors import ErrorCode, ForbiddenError, UnauthenticatedError
+from kinline.modules.accounts.models import AuthSession
+from kinline.modules.accounts.sessions import authenticate_account
+from kinline.modules.alerts.models import AlertKind
+from kinline.modules.alerts.service import resolve_alert_kind
+from kinline.modules.devices.models import Device
+from kinline.modules.devices.service import hash_device_token
+from kinline.modules.phones.events import publish_phone_change
+from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
+
+
+@dataclass(frozen=True)
+class DeviceIdentity:
+    """`phone` is None until the device is paired."""
+
+    device_id: UUID
+    phone: ManagedPhone | None
+
+
+Principal = AuthSession | DeviceIdentity
+
+
+def authenticate_device(token: str) -> DeviceIdentity:
+    """Identify the device. For a paired one, also set `last_seen_at`, which locks the phone."""
+    now = get_current_time()
+    select_device_id = select(Device.id).where(Device.token_hash == hash_device_token(token))
+    phone = db.session.scalar(
+        update(ManagedPhone)
+        .where(ManagedPhone.device_id == select_device_id.scalar_subquery())
+        .values(
+            last_seen_at=now,
+            was_offline=or_(
+                ManagedPhone.was_offline, ManagedPhone.last_seen_at < now - ONLINE_TIMEOUT
+            ),
+        )
+        .returning(ManagedPhone)
+    )
+    if phone is None:
+        device_id = db.session.scalar(select_device_id)
+        if device_id is None:
+            raise UnauthenticatedError("device token is missing, unknown or revoked")
+        return DeviceIdentity(device_id, None)
+
+    if phone.was_offline:
+        resolve_alert_kind(phone, AlertKind.OFFLINE)
+        publish_phone_change(phone.id)
+    return DeviceIdentity(phone.device_id, phone)
+
+
+def authenticate_principal(token: str) -> Principal:
+    """Accept either kind of token. A JWT always contains dots; a device token never does."""
+    return authenticate_account(token) if "." in token else authenticate_device(token)
+
+
+device_auth = HTTPTokenAuth(name="DeviceToken", description="The token from /device/register.")
+device_auth.verify_token(authenticate_device)
+
+
+def get_current_device() -> DeviceIdentity:
+    identity = device_auth.current_user
+    if not isinstance(identity, DeviceIdentity):
+        raise TypeError("route does not declare device_auth")
+    return identity
+
+
+def get_device_phone() -> ManagedPhone:
+    phone = get_current_device().phone
+    if phone is None:
+        raise ForbiddenError("device is not paired", code=ErrorCode.DEVICE_NOT_PAIRED)
+    return phone

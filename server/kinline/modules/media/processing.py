@@ -1,0 +1,89 @@
+"""Identifies an upload by its bytes, enforces its limits and prepares it for storage."""
+
+from dataclasses import dataclass
+from io import BytesIO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+from pillow_heif import register_heif_opener
+from tinytag import TinyTag, TinyTagException
+
+from kinline.errors import ErrorCode, InvalidInputError, PayloadTooLargeError
+from kinline.modules.media.models import MediaKind
+
+MAX_PHOTO_BYTES = 20 * 1024 * 1024
+MAX_PHOTO_PIXELS = 100_000_000
+STORED_PHOTO_SIZE = (800, 800)
+PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF", "BMP")
+MAX_AUDIO_BYTES = 5 * 1024 * 1024
+MAX_AUDIO_SECONDS = 60
+# A recorder that stops at the limit still flushes a few more frames.
+AUDIO_TOLERANCE_SECONDS = 0.5
+MIN_AUDIO_SECONDS = 0.1
+
+register_heif_opener()
+# `_process_photo` enforces its own limit, before any pixel is decoded.
+Image.MAX_IMAGE_PIXELS = None
+
+
+@dataclass(frozen=True)
+class ProcessedMedia:
+    kind: MediaKind
+    content_type: str
+    content: bytes
+    duration_sec: float | None = None
+
+
+def process_upload(content: bytes) -> ProcessedMedia:
+    if not content:
+        raise InvalidInputError("file has 0 bytes", code=ErrorCode.MEDIA_EMPTY, field="file")
+    try:
+        return _process_photo(content)
+    except UnidentifiedImageError:
+        return _process_audio(content)
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        raise InvalidInputError(
+            "image data is truncated or corrupt", code=ErrorCode.PHOTO_CORRUPT, field="file"
+        ) from error
+
+
+def _process_photo(content: bytes) -> ProcessedMedia:
+    with Image.open(BytesIO(content), formats=PHOTO_FORMATS) as image:
+        pixel_count = image.width * image.height
+        if len(content) > MAX_PHOTO_BYTES or pixel_count > MAX_PHOTO_PIXELS:
+            raise PayloadTooLargeError(
+                f"photo exceeds {MAX_PHOTO_BYTES} bytes or {MAX_PHOTO_PIXELS} pixels",
+                code=ErrorCode.PHOTO_TOO_LARGE,
+                field="file",
+            )
+        image.thumbnail(STORED_PHOTO_SIZE)
+        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+
+    # A new image carries over pixels only: no EXIF position, no comment, no transparency.
+    stored_image = Image.new("RGB", upright_image.size, "white")
+    stored_image.paste(upright_image, mask=upright_image)
+    output = BytesIO()
+    stored_image.save(output, "JPEG", quality=85)
+    return ProcessedMedia(MediaKind.PHOTO, "image/jpeg", output.getvalue())
+
+
+def _process_audio(content: bytes) -> ProcessedMedia:
+    try:
+        audio = TinyTag.get(file_obj=BytesIO(content), tags=False)
+    except TinyTagException as error:
+        raise InvalidInputError(
+            "file is not a supported image or audio format",
+            code=ErrorCode.MEDIA_UNSUPPORTED,
+            field="file",
+        ) from error
+    if audio.mime_type is None or audio.duration is None or audio.duration < MIN_AUDIO_SECONDS:
+        raise InvalidInputError("audio has no samples", code=ErrorCode.AUDIO_EMPTY, field="file")
+    is_too_long = audio.duration > MAX_AUDIO_SECONDS + AUDIO_TOLERANCE_SECONDS
+    if is_too_long or len(content) > MAX_AUDIO_BYTES:
+        raise PayloadTooLargeError(
+            f"audio exceeds {MAX_AUDIO_SECONDS} seconds or {MAX_AUDIO_BYTES} bytes",
+            code=ErrorCode.AUDIO_TOO_LARGE,
+            field="file",
+        )
+    # The codecs parameter is copied from the file, so it must not reach a response header.
+    content_type = audio.mime_type.partition(";")[0]
+    return ProcessedMedia(MediaKind.AUDIO, content_type, content, audio.duration)
