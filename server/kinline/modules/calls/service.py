@@ -1,0 +1,124 @@
+"""Records the calls that a device reports."""
+
+from dataclasses import replace
+from uuid import UUID
+
+import phonenumbers
+from blinker import Signal
+
+from kinline.clock import get_current_time
+from kinline.db import db
+from kinline.errors import InvalidInputError
+from kinline.modules.alerts.models import Alert, AlertKind
+from kinline.modules.alerts.service import raise_alert
+from kinline.modules.calls.history import serialize_call
+from kinline.modules.calls.inactivity import resolve_no_calls_alert
+from kinline.modules.calls.models import (
+    CallAction,
+    CallDirection,
+    CallOutcome,
+    CallRecord,
+    ScreeningReason,
+)
+from kinline.modules.calls.rules import CallDecision, build_decision
+from kinline.modules.calls.schemas import (
+    CallDetails,
+    CallEvent,
+    CallReportRequest,
+    CallStartRequest,
+)
+from kinline.modules.calls.screening import decide_call
+from kinline.modules.contacts.service import find_contact_by_number
+from kinline.modules.emergency.service import list_emergency_recipients
+from kinline.modules.phones.events import publish_to_caregivers
+from kinline.modules.phones.models import ManagedPhone
+from kinline.phone_numbers import is_emergency_number, parse_number
+
+emergency_dialed = Signal("Sent with the ManagedPhone that is starting an emergency dial.")
+
+
+def start_call(phone: ManagedPhone, body: CallStartRequest) -> CallDecision:
+    if call := db.session.get(CallRecord, (phone.id, body.id)):
+        return _get_stored_decision(call)
+
+    call = _build_call(phone, body.id, body)
+    decision = decide_call(phone, call, find_contact_by_number(phone, call.number))
+    save_decided_call(phone, call, decision)
+    if call.outcome == CallOutcome.EMERGENCY:
+        emergency_dialed.send(phone)
+    return decision
+
+
+def report_call(phone: ManagedPhone, call_id: UUID, body: CallReportRequest) -> None:
+    """Store how a call ended, creating the record if the device never asked about the call."""
+    call = db.session.get(CallRecord, (phone.id, call_id))
+    if call is None:
+        call = _build_call(phone, call_id, body)
+        call.video = body.video
+        call.screening_reason = body.screening_reason
+    call.duration_sec = body.duration_sec
+    call.put_through = body.put_through
+
+    has_raised_alert = call.outcome == CallOutcome.EMERGENCY
+    if not has_raised_alert:
+        call.outcome = CallOutcome.EMERGENCY if _is_emergency_dial(phone, call) else body.outcome
+        _raise_alert_if_emergency(phone, call)
+    save_call(phone, call)
+
+
+def save_decided_call(phone: ManagedPhone, call: CallRecord, decision: CallDecision) -> None:
+    call.action = decision.action
+    call.screening_reason = decision.screening_reason
+    call.outcome = decision.outcome
+    _raise_alert_if_emergency(phone, call)
+    save_call(phone, call)
+
+
+def save_call(phone: ManagedPhone, call: CallRecord) -> None:
+    contact = find_contact_by_number(phone, call.number)
+    call.contact_id = contact.id if contact else None
+    db.session.add(call)
+    db.session.flush()
+    resolve_no_calls_alert(phone)
+    publish_to_caregivers(phone.id, CallEvent.from_row(serialize_call(phone, call, contact)))
+
+
+def _build_call(phone: ManagedPhone, call_id: UUID, details: CallDetails) -> CallRecord:
+    return CallRecord(
+        phone_id=phone.id,
+        id=call_id,
+        direction=details.direction,
+        number=_normalize_number(details.number or "", phone.region_code),
+        started_at=details.started_at,
+        video=False,
+    )
+
+
+def _normalize_number(text: str, region_code: str) -> str | None:
+    """A call is never refused for its number: one that has no E.164 form keeps its digits."""
+    try:
+        return parse_number(text, region_code).e164
+    except InvalidInputError:
+        return phonenumbers.normalize_diallable_chars_only(text) or None
+
+
+def _get_stored_decision(call: CallRecord) -> CallDecision:
+    decision = build_decision(
+        call.direction, call.action or CallAction.CONNECT, call.screening_reason
+    )
+    # A record that was uploaded without asking has no stored action, only its outcome.
+    return decision if call.action else replace(decision, outcome=call.outcome)
+
+
+def _is_emergency_dial(phone: ManagedPhone, call: CallRecord) -> bool:
+    is_outgoing = call.direction == CallDirection.OUTGOING
+    return is_outgoing and is_emergency_number(call.number or "", phone.region_code)
+
+
+def _raise_alert_if_emergency(phone: ManagedPhone, call: CallRecord) -> None:
+    if call.outcome != CallOutcome.EMERGENCY:
+        return
+    call.screening_reason = ScreeningReason.EMERGENCY_NUMBER
+    occurred_at = min(call.started_at, get_current_time())
+    alert = Alert(phone=phone, kind=AlertKind.EMERGENCY, occurred_at=occurred_at)
+    raise_alert(alert, list_emergency_recipients(phone))
