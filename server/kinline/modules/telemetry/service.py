@@ -1,0 +1,67 @@
+from datetime import datetime
+from functools import partial
+
+from kinline.clock import get_current_time
+from kinline.db import run_after_commit
+from kinline.errors import ForbiddenError
+from kinline.modules.alerts.models import AlertKind
+from kinline.modules.alerts.service import resolve_alert_kind
+from kinline.modules.geofences.tracking import find_nearest_geofence, handle_new_fix, load_geofences
+from kinline.modules.monitoring.tasks import check_low_battery
+from kinline.modules.phones.events import publish_to_caregivers
+from kinline.modules.phones.models import ManagedPhone
+from kinline.modules.settings.service import get_settings
+from kinline.modules.telemetry.rules import is_valid_fix, should_rearm_low_battery
+from kinline.modules.telemetry.schemas import TelemetryEvent, TelemetryRequest
+
+
+def record_telemetry(phone: ManagedPhone, body: TelemetryRequest) -> None:
+    """The reading and the fix have their own timestamps; neither replaces a newer one."""
+    if body.phone_id not in (None, phone.id):
+        raise ForbiddenError(f"phoneId does not belong to the token: phoneId={body.phone_id}")
+    now = get_current_time()
+    measured_at = min(body.at, now)
+    located_at = min(body.located_at or measured_at, now)
+    geofences = load_geofences(phone) if phone.geofence_state else []
+
+    if _is_newest(measured_at, phone.telemetry_at):
+        _store_reading(phone, body, measured_at)
+    if is_valid_fix(body.lat, body.lng) and _is_newest(located_at, phone.located_at):
+        phone.lat, phone.lng, phone.accuracy_m = body.lat, body.lng, body.accuracy_m
+        phone.located_at = located_at
+        handle_new_fix(phone, geofences)
+
+    event = TelemetryEvent.from_row(
+        phone, phone_id=phone.id, nearest_geofence=find_nearest_geofence(phone, geofences)
+    )
+    publish_to_caregivers(phone.id, event)
+
+
+def _is_newest(instant: datetime, stored_instant: datetime | None) -> bool:
+    return stored_instant is None or instant >= stored_instant
+
+
+def _store_reading(phone: ManagedPhone, body: TelemetryRequest, measured_at: datetime) -> None:
+    battery_pct = None if body.battery_pct is None or body.battery_pct < 0 else body.battery_pct
+    if battery_pct is not None:
+        _check_battery(phone, battery_pct, charging=body.charging)
+        phone.was_offline = False
+    phone.telemetry_at = measured_at
+    phone.battery_pct = battery_pct
+    phone.charging = body.charging
+    phone.network_type = body.network_type
+    phone.signal_bars = body.signal_bars
+
+
+def _check_battery(phone: ManagedPhone, battery_pct: int, *, charging: bool) -> None:
+    threshold_pct = get_settings(phone).low_battery_pct
+    if battery_pct <= threshold_pct:
+        run_after_commit(partial(check_low_battery.delay, phone.id))
+    # Re-arming depends on this very reading, which the next may replace before a task runs.
+    elif should_rearm_low_battery(
+        battery_pct=battery_pct,
+        threshold_pct=threshold_pct,
+        charging=charging,
+        was_offline=phone.was_offline,
+    ):
+        resolve_alert_kind(phone, AlertKind.LOW_BATTERY)
