@@ -1,0 +1,1 @@
+"""Development tooling. Nothing in `kinline` imports it, and the wheel does not contain it."""
