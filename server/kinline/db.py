@@ -11,10 +11,9 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 import structlog
-from flask import Flask, Response
-from flask_sqlalchemy_lite import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text
-from sqlalchemy.orm import DeclarativeBase, mapped_column
+from flask import Flask, Response, current_app, g
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 from kinline.clock import get_current_time
 from kinline.config import Config
@@ -28,7 +27,6 @@ UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
 
 logger = structlog.get_logger()
-db = SQLAlchemy(session_options={"expire_on_commit": False})
 
 
 class Base(DeclarativeBase):
@@ -53,19 +51,56 @@ class Base(DeclarativeBase):
     }
 
 
+class Database:
+    """One session for each application context.
+
+    Flask-SQLAlchemy-Lite cannot replace this. Its teardown starts an asyncio loop, which raises
+    under gevent when two requests end together, and then leaks the connection.
+    """
+
+    @property
+    def engine(self) -> Engine:
+        engine: Engine = current_app.extensions["database_engine"]
+        return engine
+
+    @property
+    def sessionmaker(self) -> sessionmaker[Session]:
+        session_factory: sessionmaker[Session] = current_app.extensions["database_sessionmaker"]
+        return session_factory
+
+    @property
+    def session(self) -> Session:
+        if "database_session" not in g:
+            g.database_session = self.sessionmaker()
+        session: Session = g.database_session
+        return session
+
+
+db = Database()
+
+
 def init_database(app: Flask, config: Config) -> None:
-    app.config["SQLALCHEMY_ENGINES"] = {
-        "default": {
-            "url": config.database_url,
-            "pool_size": config.database_pool_size,
-            "max_overflow": 0,
-            "pool_timeout": 10,
-            # Parameters include coordinates and hashes, which must not reach the logs.
-            "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": CONNECTION_OPTIONS},
-        }
-    }
-    db.init_app(app)
+    engine = create_engine(
+        config.database_url,
+        pool_size=config.database_pool_size,
+        max_overflow=0,
+        pool_timeout=10,
+        # After a PostgreSQL restart, a stale connection must not fail an emergency dial.
+        pool_pre_ping=True,
+        # Parameters include coordinates and hashes, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": 5,
+            # These three end the wait for a host that vanished without closing the connection.
+            "keepalives_idle": 10,
+            "keepalives_interval": 5,
+            "tcp_user_timeout": 10_000,
+            "options": CONNECTION_OPTIONS,
+        },
+    )
+    app.extensions["database_engine"] = engine
+    app.extensions["database_sessionmaker"] = sessionmaker(engine, expire_on_commit=False)
+    app.teardown_appcontext(_close_session)
     app.after_request(_commit_successful_request)
 
 
@@ -83,6 +118,11 @@ def commit_transaction() -> None:
         except Exception:
             # The write is durable, so the caller gets a success and the other callbacks run.
             logger.exception("after_commit_callback_failed")
+
+
+def _close_session(_error: BaseException | None) -> None:
+    if session := g.pop("database_session", None):
+        session.close()
 
 
 def _commit_successful_request(response: Response) -> Response:
