@@ -2,13 +2,16 @@
 
 from collections.abc import Callable
 from datetime import timedelta
+from functools import partial
 from typing import TYPE_CHECKING, Any
 
 from celery import Celery, Task
 from flask import Flask
+from structlog.contextvars import bound_contextvars
 
 from kinline.config import Config
 from kinline.db import commit_transaction
+from kinline.redis_client import REDIS_TIMEOUT_SECONDS, submit_redis_write
 
 if TYPE_CHECKING:
     PeriodicTask = Task[[], None]
@@ -18,12 +21,18 @@ class _TransactionalTask(Task):  # type: ignore[type-arg]
     flask_app: Flask
 
     def __call__(self, *args: Any, **kwargs: Any) -> None:
-        with self.flask_app.app_context():
+        with self.flask_app.app_context(), bound_contextvars(task=self.name):
             self.run(*args, **kwargs)
             commit_transaction()
 
 
-celery_app = Celery("kinline", task_cls=_TransactionalTask)
+class _NonBlockingCelery(Celery):
+    def send_task(self, *args: Any, **kwargs: Any) -> None:  # type: ignore[override]
+        """A request must not wait for an unreachable broker: a sweep finds the work later."""
+        submit_redis_write(partial(super().send_task, *args, **kwargs))
+
+
+celery_app = _NonBlockingCelery("kinline", task_cls=_TransactionalTask)
 
 
 def init_jobs(app: Flask, config: Config) -> None:
@@ -32,15 +41,15 @@ def init_jobs(app: Flask, config: Config) -> None:
         broker_url=config.redis_url,
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
-        # A request must not wait for an unreachable broker: a sweep finds the work later.
         broker_transport_options={
             "global_keyprefix": config.redis_key_prefix,
-            "socket_connect_timeout": 1,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": 2,
             "max_retries": 0,
         },
         task_publish_retry=False,
         task_ignore_result=True,
+        worker_enable_remote_control=False,
         # Tasks wait on the network, and the per-channel sender limits are per process.
         worker_pool="threads",
         worker_concurrency=config.database_pool_size,

@@ -5,6 +5,7 @@ from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
 from kinline.config import Config
+from kinline.redis_client import REDIS_TIMEOUT_SECONDS
 
 # A care home or a mobile carrier puts many users behind one address.
 IP_ADDRESS_LIMIT = "120/minute"
@@ -17,8 +18,8 @@ def init_rate_limits(app: Flask, config: Config) -> None:
         RATELIMIT_STORAGE_URI=config.redis_url,
         RATELIMIT_STORAGE_OPTIONS={
             "key_prefix": f"{config.redis_key_prefix}limits",
-            "socket_connect_timeout": 1,
-            "socket_timeout": 1,
+            "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
         },
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
         RATELIMIT_HEADERS_ENABLED=True,

@@ -5,11 +5,11 @@ from typing import ClassVar
 
 from flask import Flask
 from flask_socketio import SocketIO
-from socketio import Manager, RedisManager
 
 from kinline.config import Config
 from kinline.db import run_after_commit
 from kinline.schemas import Schema
+from kinline.socket_manager import SocketManager
 
 MAX_EVENT_BYTES = 256 * 1024
 
@@ -28,25 +28,11 @@ class ClientEvent(Schema):
     event_name: ClassVar[str]
 
 
-class _DisconnectingManager(Manager):  # type: ignore[misc]
-    def close_room(self, room: str, namespace: str) -> None:
-        for socket_id, _ in list(self.get_participants(namespace, room)):
-            self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
-
-
-class _ClientManager(RedisManager, _DisconnectingManager):  # type: ignore[misc]
-    """`RedisManager` relays `close_room` to every process, where it disconnects the sockets."""
-
-
 def init_realtime(app: Flask, config: Config) -> None:
     socketio.init_app(
         app,
         async_mode=config.socket_async_mode,
-        client_manager=_ClientManager(
-            config.redis_url,
-            channel=f"{config.redis_key_prefix}socketio",
-            redis_options={"socket_connect_timeout": 1},
-        ),
+        client_manager=SocketManager(config),
         cors_allowed_origins=config.socket_allowed_origins,
         transports=["websocket"],
         max_http_buffer_size=MAX_EVENT_BYTES,
