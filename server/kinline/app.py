@@ -53,5 +53,9 @@ def create_app(config: Config, gateways: Gateways) -> APIFlask:
 
 def _buffer_json_body() -> None:
     """Read the body before a route takes a row lock, so that a slow sender never holds one."""
-    if request.blueprint != "media":
-        request.get_data()
+    if request.blueprint == "media":
+        return
+    request.get_data()
+    if request.content_length is None:
+        # Werkzeug truncates a chunked body at the limit, and raises 413 only on the next read.
+        request.stream.read(1)

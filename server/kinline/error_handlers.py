@@ -6,7 +6,7 @@ from flask import Response, jsonify
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from werkzeug.exceptions import BadRequest, HTTPException
+from werkzeug.exceptions import BadRequest, HTTPException, InternalServerError
 
 from kinline.errors import ApiError, ErrorCode
 from kinline.schemas import Schema
@@ -57,6 +57,9 @@ def describe_error(error: BaseException) -> tuple[int, ErrorResponse]:
             return 422, _describe_validation_error(cause)
         case BadRequest() | RecursionError():
             return 422, ErrorResponse(code=ErrorCode.INVALID_INPUT, message="malformed request")
+        # Flask wraps what an `after_request` hook raises, such as a failed commit.
+        case InternalServerError(original_exception=Exception() as original_error):
+            return describe_error(original_error)
         case HTTPException(code=int(status_code)):
             code = ERROR_CODE_BY_STATUS.get(status_code, ErrorCode.INVALID_INPUT)
             return status_code, ErrorResponse(code=code, message=str(error))
