@@ -1,9 +1,9 @@
 """Typed configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 
-from pydantic import Field, HttpUrl, SecretStr
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -15,11 +15,13 @@ class Config(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     database_url: str
-    database_pool_size: int = 16
+    # Senders that wait on hung gateways hold up to 9 connections.
+    database_pool_size: int = Field(default=16, ge=10)
     redis_url: str
-    media_directory: Path
+    # Flask resolves a relative path against the package, not the working directory.
+    media_directory: Annotated[Path, AfterValidator(Path.absolute)]
     map_directory: Path | None = None
-    trusted_proxy_count: int = 0
+    trusted_proxy_count: int = Field(default=0, ge=0)
     socket_async_mode: Literal["gevent", "threading"] = "gevent"
     # None accepts same-origin sockets only.
     socket_allowed_origins: list[str] | None = None

@@ -5,9 +5,12 @@ from threading import Thread
 from typing import TypeVar
 
 import gevent
+import structlog
 from flask import current_app
 
 ResultT = TypeVar("ResultT")
+
+logger = structlog.get_logger()
 
 
 def run_in_native_thread(function: Callable[[], ResultT]) -> ResultT:
@@ -31,7 +34,10 @@ def start_background_thread(function: Callable[[], None]) -> None:
     app_context = current_app.app_context()
 
     def run_in_context() -> None:
-        with app_context:
-            function()
+        try:
+            with app_context:
+                function()
+        except Exception:
+            logger.exception("background_thread_failed")
 
     Thread(target=run_in_context, daemon=True).start()

@@ -1,7 +1,17 @@
-"""Production entry of the API: `gunicorn kinline.wsgi:app`."""
+"""Production entry of the API: `gunicorn --config python:kinline.gunicorn_config`."""
 
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from kinline.config import Config
 from kinline.modules.monitoring.uptime import start_uptime_reporter
 from kinline.production import create_production_app
+from kinline.request_logs import init_request_logs
+from kinline.websocket_limits import limit_websockets
 
-app = create_production_app()
-start_uptime_reporter(app)
+flask_app = create_production_app()
+init_request_logs(flask_app)
+start_uptime_reporter(flask_app)
+
+# Each proxy appends to X-Forwarded-For, but X-Forwarded-Proto stays a single value.
+_proxy_count = Config().trusted_proxy_count
+app = ProxyFix(limit_websockets(flask_app), x_for=_proxy_count, x_proto=min(_proxy_count, 1))
