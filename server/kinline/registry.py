@@ -64,6 +64,8 @@ BLUEPRINTS = (
 TASK_MODULES = (
     "kinline.modules.alerts.tasks",
     "kinline.modules.commands.tasks",
+    "kinline.modules.health.tasks",
+    "kinline.modules.maintenance.retention",
     "kinline.modules.maintenance.tasks",
     "kinline.modules.monitoring.tasks",
     "kinline.modules.notifications.tasks",
