@@ -7,6 +7,7 @@ from dev.config import get_data_directory, load_dev_config
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.gateways import Outbox, create_fake_gateways
 from kinline.app import create_app
+from kinline.clock import get_current_time
 from kinline.db import Base, db
 from kinline.jobs import celery_app
 from kinline.migrate import upgrade_database
@@ -78,3 +79,10 @@ def database(app):
         session = db.sessionmaker()
     with session:
         yield session
+
+
+@pytest.fixture
+def time_machine(time_machine):
+    """Starts at the current time, since `shift` requires an earlier `move_to`."""
+    time_machine.move_to(get_current_time())
+    return time_machine

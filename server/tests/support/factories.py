@@ -42,6 +42,15 @@ class TelemetryBodyFactory(factory.DictFactory):
     at = CURRENT_INSTANT
 
 
+class GeofenceBodyFactory(factory.DictFactory):
+    """Contains the default fix of `TelemetryBodyFactory`."""
+
+    name = "Home"
+    lat = 60.1671
+    lng = 24.9401
+    radiusM = 200
+
+
 class CallBodyFactory(factory.DictFactory):
     id = factory.LazyFunction(lambda: str(uuid4()))
     direction = "in"
