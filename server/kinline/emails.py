@@ -11,7 +11,9 @@ def render_email(
     *, to: str, language: Language, subject: str, paragraphs: list[str], code: str | None = None
 ) -> Email:
     """`code` is shown in large type above `paragraphs`. All values are escaped as text."""
-    subject = normalize_text(subject)
+    # "=?" opens an RFC 2047 encoded word. Folding decodes it, and a line break in it would
+    # start a new header.
+    subject = normalize_text(subject).replace("=?", "= ?")
     html = render_template(
         "email.html", language=language, subject=subject, paragraphs=paragraphs, code=code
     )

@@ -1,5 +1,6 @@
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from dataclasses import dataclass
 from typing import Protocol
 
@@ -33,6 +34,12 @@ class _SmtpConnection(Connection):
         if self.mail.username and self.mail.password:
             host.login(self.mail.username, self.mail.password)
         return host
+
+    def __exit__(self, *exception_info: object) -> None:
+        """A failed QUIT is ignored: a retry would duplicate a message that was accepted."""
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
 
 class SmtpMailGateway:
