@@ -14,6 +14,7 @@ from kinline.modules.alerts.schemas import AlertListResponse, AlertsQuery
 from kinline.modules.alerts.service import publish_alert, serialize_alert
 from kinline.modules.phones.authorization import NOT_FOUND_MESSAGE, authorize_phone
 from kinline.modules.phones.models import CAREGIVER_ROLES, IS_ACTIVE_CAREGIVER, Membership
+from kinline.modules.phones.service import lock_account_phones
 from kinline.pagination import fetch_page, limit_to_page
 
 
@@ -55,6 +56,8 @@ def mark_alert_read(account: Account, alert: Alert) -> None:
 
 
 def mark_all_alerts_read(account: Account) -> None:
+    # Without these locks, the update can deadlock a device request that resolves two alerts.
+    lock_account_phones(account)
     db.session.execute(
         update(Alert)
         .where(

@@ -42,8 +42,9 @@ def build_due_condition(channel: Channel) -> ColumnElement[bool]:
 
 def send_due_deliveries(channel: Channel, *, urgent_only: bool = False) -> None:
     """Send the due rows of `channel`, urgent ones first, committing after each."""
-    # With every slot taken, the running senders reach the new rows.
-    if not _sender_slots[channel].acquire(blocking=False):
+    # With every slot taken, a task leaves its rows to the running senders or the next sweep.
+    # An urgent sender waits instead: those senders may be exiting, and the worker may be down.
+    if not _sender_slots[channel].acquire(blocking=urgent_only):
         return
     try:
         while delivery := _lock_next_delivery(channel, urgent_only=urgent_only):
@@ -61,7 +62,9 @@ def get_retry_delay(failed_attempt_count: int, *, is_urgent: bool) -> timedelta:
 
 def list_push_targets(account_id: UUID) -> list[PushTarget]:
     push_tokens = db.session.scalars(
-        select(PushToken).join(AuthSession).where(AuthSession.account_id == account_id)
+        select(PushToken)
+        .join(AuthSession)
+        .where(AuthSession.account_id == account_id, AuthSession.expires_at > get_current_time())
     )
     return [PushTarget.from_row(push_token) for push_token in push_tokens]
 

@@ -68,6 +68,10 @@ def queue_deliveries(deliveries: list[Delivery]) -> None:
         run_after_commit(partial(send_deliveries.delay, channel.value))
 
 
+def delete_account_deliveries(account: Account) -> None:
+    db.session.execute(delete(Delivery).where(Delivery.account_id == account.id))
+
+
 def send_test_alert(account: Account) -> None:
     content = NotificationContent(
         kind="test",

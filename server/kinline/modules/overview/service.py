@@ -5,7 +5,6 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, or_, select
-from sqlalchemy.orm import joinedload
 
 from kinline.clock import MAX_CLOCK_SKEW, get_current_time, get_utc_offset_min
 from kinline.db import db
@@ -18,22 +17,16 @@ from kinline.modules.geofences.tracking import find_nearest_geofence, load_geofe
 from kinline.modules.overview.schemas import CaregiverPhone, ContactPhone, PhoneResponse
 from kinline.modules.phones.models import (
     CAREGIVER_ROLES,
-    IS_ACTIVE_MEMBER,
     ManagedPhone,
     Membership,
 )
+from kinline.modules.phones.service import list_account_memberships
 from kinline.modules.settings.models import PhoneSettings
 from kinline.phone_numbers import format_number
 
 
 def list_phones(account: Account) -> list[PhoneResponse]:
-    memberships = db.session.scalars(
-        select(Membership)
-        .where(Membership.account_id == account.id, IS_ACTIVE_MEMBER)
-        .options(joinedload(Membership.phone, innerjoin=True))
-        .order_by(Membership.created_at)
-    )
-    return _serialize_phones(list(memberships))
+    return _serialize_phones(list_account_memberships(account))
 
 
 def serialize_phone(membership: Membership) -> PhoneResponse:

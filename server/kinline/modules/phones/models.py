@@ -66,7 +66,7 @@ class ManagedPhone(Base):
     paired_at: Mapped[CreationTime]
 
     last_seen_at: Mapped[CreationTime]
-    # True from the first request after an offline period until the next battery reading.
+    # True from the first request after an offline period until a current battery reading.
     was_offline: Mapped[bool] = mapped_column(default=False)
     telemetry_at: Mapped[datetime | None]
     battery_pct: Mapped[int | None]

@@ -2,11 +2,17 @@ from typing import Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy import func, select
+from sqlalchemy.orm import joinedload
 
 from kinline.db import db
 from kinline.errors import ErrorCode, InvalidInputError, NotFoundError
 from kinline.modules.accounts.models import Account
-from kinline.modules.phones.models import IS_ACTIVE_CAREGIVER, ManagedPhone, Membership
+from kinline.modules.phones.models import (
+    IS_ACTIVE_CAREGIVER,
+    IS_ACTIVE_MEMBER,
+    ManagedPhone,
+    Membership,
+)
 
 
 class _PhoneRow(Protocol):
@@ -24,6 +30,27 @@ def lock_phone(phone_id: UUID) -> ManagedPhone:
     if phone is None:
         raise NotFoundError(f"phone not found: id={phone_id}")
     return phone
+
+
+def lock_account_phones(account: Account) -> None:
+    """Lock every phone of `account`, in id order so that two callers cannot deadlock."""
+    db.session.execute(
+        select(ManagedPhone.id)
+        .join(Membership)
+        .where(Membership.account_id == account.id, IS_ACTIVE_MEMBER)
+        .order_by(ManagedPhone.id)
+        .with_for_update(of=ManagedPhone, key_share=True)
+    )
+
+
+def list_account_memberships(account: Account) -> list[Membership]:
+    statement = (
+        select(Membership)
+        .where(Membership.account_id == account.id, IS_ACTIVE_MEMBER)
+        .options(joinedload(Membership.phone, innerjoin=True))
+        .order_by(Membership.created_at)
+    )
+    return list(db.session.scalars(statement))
 
 
 def get_phone_row(model: type[RowT], row_id: UUID, phone: ManagedPhone) -> RowT:
