@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from apiflask import HTTPTokenAuth
-from sqlalchemy import or_, select, update
+from sqlalchemy import select
 
 from kinline.clock import get_current_time
 from kinline.db import db
@@ -16,7 +16,7 @@ from kinline.modules.alerts.service import resolve_alert_kind
 from kinline.modules.devices.models import Device
 from kinline.modules.devices.service import hash_device_token
 from kinline.modules.phones.events import publish_phone_change
-from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
+from kinline.modules.phones.models import ManagedPhone
 
 
 @dataclass(frozen=True)
@@ -31,19 +31,12 @@ Principal = AuthSession | DeviceIdentity
 
 
 def authenticate_device(token: str) -> DeviceIdentity:
-    """Identify the device. For a paired one, also set `last_seen_at`, which locks the phone."""
-    now = get_current_time()
+    """Identify the device. For a paired one, also lock the phone and set `last_seen_at`."""
     select_device_id = select(Device.id).where(Device.token_hash == hash_device_token(token))
     phone = db.session.scalar(
-        update(ManagedPhone)
+        select(ManagedPhone)
         .where(ManagedPhone.device_id == select_device_id.scalar_subquery())
-        .values(
-            last_seen_at=now,
-            was_offline=or_(
-                ManagedPhone.was_offline, ManagedPhone.last_seen_at < now - ONLINE_TIMEOUT
-            ),
-        )
-        .returning(ManagedPhone)
+        .with_for_update(key_share=True)
     )
     if phone is None:
         device_id = db.session.scalar(select_device_id)
@@ -51,10 +44,17 @@ def authenticate_device(token: str) -> DeviceIdentity:
             raise UnauthenticatedError("device token is missing, unknown or revoked")
         return DeviceIdentity(device_id, None)
 
-    if phone.was_offline:
+    mark_phone_seen(phone)
+    return DeviceIdentity(phone.device_id, phone)
+
+
+def mark_phone_seen(phone: ManagedPhone) -> None:
+    is_reconnecting = not phone.online
+    phone.last_seen_at = get_current_time()
+    if is_reconnecting:
+        phone.was_offline = True
         resolve_alert_kind(phone, AlertKind.OFFLINE)
         publish_phone_change(phone.id)
-    return DeviceIdentity(phone.device_id, phone)
 
 
 def authenticate_principal(token: str) -> Principal:

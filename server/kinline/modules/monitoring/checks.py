@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, and_, exists, select
 
 from kinline.clock import get_current_time
 from kinline.db import commit_transaction, db
@@ -54,9 +54,7 @@ def raise_no_calls_alerts() -> None:
         return
     now = get_current_time()
     for phone, settings in _lock_matching_phones(
-        ManagedPhone.paired_at <= now - NO_CALLS_PERIOD,
-        ~build_recent_call_condition(),
-        ~_build_alert_condition(AlertKind.NO_CALLS),
+        _build_inactivity_condition(), ~_build_alert_condition(AlertKind.NO_CALLS)
     ):
         alert = Alert(
             phone=phone,
@@ -70,9 +68,17 @@ def raise_no_calls_alerts() -> None:
 def resolve_no_calls_alerts() -> None:
     """A call resolves its phone's alert at once; this covers a raised `no_calls_days`."""
     for phone, _ in _lock_matching_phones(
-        _build_alert_condition(AlertKind.NO_CALLS), build_recent_call_condition()
+        _build_alert_condition(AlertKind.NO_CALLS), ~_build_inactivity_condition()
     ):
         resolve_alert_kind(phone, AlertKind.NO_CALLS)
+
+
+def _build_inactivity_condition() -> ColumnElement[bool]:
+    """True for a phone that has been paired for `no_calls_days` and had no call in that period."""
+    return and_(
+        ManagedPhone.paired_at <= get_current_time() - NO_CALLS_PERIOD,
+        ~build_recent_call_condition(),
+    )
 
 
 def _build_alert_condition(kind: AlertKind) -> ColumnElement[bool]:

@@ -1,14 +1,15 @@
 """The life of a managed phone: pair, edit, replace and remove."""
 
-from kinline.clock import get_current_time
 from kinline.db import db
 from kinline.errors import check_version
 from kinline.modules.accounts.models import Account
+from kinline.modules.accounts.service import find_account
 from kinline.modules.accounts.sessions import publish_to_accounts
 from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import apply_changes, record_audit_event
 from kinline.modules.commands.models import CommandKind
 from kinline.modules.commands.service import queue_full_sync, queue_sync_command
+from kinline.modules.devices.auth import mark_phone_seen
 from kinline.modules.devices.service import claim_device, revoke_device
 from kinline.modules.emergency.service import create_default_emergency_config
 from kinline.modules.media.models import MediaFile, MediaKind
@@ -78,8 +79,8 @@ def replace_device(access: PhoneAccess, code: str) -> None:
     phone.device_id = device.id
     phone.number = device.number or phone.number
     phone.version += 1
-    phone.last_seen_at = get_current_time()
-    # The new device's first requests then resolve the old one's offline and battery alerts.
+    mark_phone_seen(phone)
+    # The new device's first reading then resolves the old one's low-battery alert.
     phone.was_offline = True
     revoke_device(old_device_id)
     queue_full_sync(phone)
@@ -90,9 +91,9 @@ def replace_device(access: PhoneAccess, code: str) -> None:
 def delete_phone(phone: ManagedPhone) -> None:
     interrupt_video_call(phone)
     for membership in list_memberships(phone.id):
-        if membership.account_id is not None:
+        if account := find_account(membership.invite_email):
             event = MembershipEvent.from_row(membership, status=MembershipStatus.REMOVED)
-            publish_to_accounts([membership.account_id], event)
+            publish_to_accounts([account.id], event)
     delete_media_files(MediaFile.phone_id == phone.id)
     db.session.delete(phone)
     revoke_device(phone.device_id)

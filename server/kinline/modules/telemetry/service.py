@@ -9,7 +9,7 @@ from kinline.modules.alerts.service import resolve_alert_kind
 from kinline.modules.geofences.tracking import find_nearest_geofence, handle_new_fix, load_geofences
 from kinline.modules.monitoring.tasks import check_low_battery
 from kinline.modules.phones.events import publish_to_caregivers
-from kinline.modules.phones.models import ManagedPhone
+from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
 from kinline.modules.settings.service import get_settings
 from kinline.modules.telemetry.rules import is_valid_fix, should_rearm_low_battery
 from kinline.modules.telemetry.schemas import TelemetryEvent, TelemetryRequest
@@ -45,7 +45,9 @@ def _store_reading(phone: ManagedPhone, body: TelemetryRequest, measured_at: dat
     battery_pct = None if body.battery_pct is None or body.battery_pct < 0 else body.battery_pct
     if battery_pct is not None:
         _check_battery(phone, battery_pct, charging=body.charging)
-        phone.was_offline = False
+        # A reading that was queued before a shutdown does not show whether the phone was charged.
+        if get_current_time() - measured_at <= ONLINE_TIMEOUT:
+            phone.was_offline = False
     phone.telemetry_at = measured_at
     phone.battery_pct = battery_pct
     phone.charging = body.charging
