@@ -21,7 +21,7 @@ from kinline.modules.video.schemas import (
     VideoKeepaliveEvent,
     VideoSignalEvent,
 )
-from kinline.modules.video.termination import end_video_call, find_video_call
+from kinline.modules.video.termination import end_call_if_expired, end_video_call, find_video_call
 
 
 @dataclass(frozen=True)
@@ -56,6 +56,8 @@ def record_keepalive(principal: Principal, event: VideoKeepaliveEvent) -> None:
         peer.call.caller_seen_at = get_current_time()
     else:
         peer.call.device_seen_at = get_current_time()
+    # The timeouts then hold while the worker, and with it the sweep, is down.
+    end_call_if_expired(peer.phone)
 
 
 def leave_call(principal: Principal, event: VideoEndEvent) -> None:
