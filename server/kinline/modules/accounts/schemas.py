@@ -1,4 +1,3 @@
-import re
 import unicodedata
 from datetime import datetime
 from typing import Annotated, Self
@@ -26,7 +25,7 @@ def _check_password_length(password: str) -> str:
 
 
 def _extract_digits(text: str) -> str:
-    return re.sub(r"[^0-9]", "", unicodedata.normalize("NFKC", text))
+    return "".join(str(int(character)) for character in text if character.isdecimal())
 
 
 Password = Annotated[str, Field(max_length=256), AfterValidator(_normalize_password)]

@@ -95,8 +95,17 @@ def _get_account_by_password(email: str, password: str) -> Account:
     # Releases the connection: a burst of sign-ins waiting to be hashed must not drain the pool.
     commit_transaction()
     is_match = verify_password(password, account.password_hash if account else None)
-    if account is None or not is_match:
+    if account is None or not is_match or not _lock_unchanged_password(account):
         raise InvalidInputError(
             "email and password do not match", code=ErrorCode.CREDENTIALS_INVALID, field="password"
         )
     return account
+
+
+def _lock_unchanged_password(account: Account) -> bool:
+    """Return whether `account.password_hash` is still current, and keep it so until commit.
+
+    Otherwise a sign-in that overlaps a password reset creates a session that the reset misses.
+    """
+    statement = select(Account.id).filter_by(id=account.id, password_hash=account.password_hash)
+    return db.session.scalar(statement.with_for_update(read=True)) is not None
