@@ -8,12 +8,14 @@ from pillow_heif import register_heif_opener
 from tinytag import TinyTag, TinyTagException
 
 from kinline.errors import ErrorCode, InvalidInputError, PayloadTooLargeError
+from kinline.modules.media.containers import has_video_track, is_truncated
 from kinline.modules.media.models import MediaKind
 
 MAX_PHOTO_BYTES = 20 * 1024 * 1024
 MAX_PHOTO_PIXELS = 100_000_000
 STORED_PHOTO_SIZE = (800, 800)
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF", "BMP")
+AUDIO_CONTENT_TYPES = ("audio/mp4", "audio/mpeg", "audio/wav")
 MAX_AUDIO_BYTES = 5 * 1024 * 1024
 MAX_AUDIO_SECONDS = 60
 # A recorder that stops at the limit still flushes a few more frames.
@@ -70,20 +72,32 @@ def _process_audio(content: bytes) -> ProcessedMedia:
     try:
         audio = TinyTag.get(file_obj=BytesIO(content), tags=False)
     except TinyTagException as error:
+        raise _create_unsupported_error() from error
+    # The codecs parameter is copied from the file, so it must not reach a response header.
+    content_type = (audio.mime_type or "").partition(";")[0]
+    if content_type not in AUDIO_CONTENT_TYPES or has_video_track(content, content_type):
+        raise _create_unsupported_error()
+    duration_sec = audio.duration or 0
+    # The byte order mark of a UTF-16 text file matches the MP3 signature.
+    if duration_sec < MIN_AUDIO_SECONDS and content_type == "audio/mpeg":
+        raise _create_unsupported_error()
+    if duration_sec < MIN_AUDIO_SECONDS or is_truncated(content, content_type):
         raise InvalidInputError(
-            "file is not a supported image or audio format",
-            code=ErrorCode.MEDIA_UNSUPPORTED,
-            field="file",
-        ) from error
-    if audio.mime_type is None or audio.duration is None or audio.duration < MIN_AUDIO_SECONDS:
-        raise InvalidInputError("audio has no samples", code=ErrorCode.AUDIO_EMPTY, field="file")
-    is_too_long = audio.duration > MAX_AUDIO_SECONDS + AUDIO_TOLERANCE_SECONDS
+            "audio is truncated or has no samples", code=ErrorCode.AUDIO_EMPTY, field="file"
+        )
+    is_too_long = duration_sec > MAX_AUDIO_SECONDS + AUDIO_TOLERANCE_SECONDS
     if is_too_long or len(content) > MAX_AUDIO_BYTES:
         raise PayloadTooLargeError(
             f"audio exceeds {MAX_AUDIO_SECONDS} seconds or {MAX_AUDIO_BYTES} bytes",
             code=ErrorCode.AUDIO_TOO_LARGE,
             field="file",
         )
-    # The codecs parameter is copied from the file, so it must not reach a response header.
-    content_type = audio.mime_type.partition(";")[0]
-    return ProcessedMedia(MediaKind.AUDIO, content_type, content, audio.duration)
+    return ProcessedMedia(MediaKind.AUDIO, content_type, content, duration_sec)
+
+
+def _create_unsupported_error() -> InvalidInputError:
+    return InvalidInputError(
+        "file is not a supported image or audio format",
+        code=ErrorCode.MEDIA_UNSUPPORTED,
+        field="file",
+    )
