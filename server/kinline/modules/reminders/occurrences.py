@@ -40,10 +40,11 @@ def report_occurrence(
 ) -> None:
     reminder = get_phone_row(Reminder, reminder_id, phone)
     # An occurrence dated in the future would hide every missed one before it.
-    occurrence_at = min(body.occurrence_at, get_current_time() + MAX_CLOCK_SKEW)
-    if _record_status(reminder, occurrence_at, body.status):
-        reminder.last_shown_at = body.shown_at or occurrence_at
-        publish_reminders_change(phone.id)
+    max_instant = get_current_time() + MAX_CLOCK_SKEW
+    _record_status(reminder, min(body.occurrence_at, max_instant), body.status)
+    shown_at = min(body.shown_at or body.occurrence_at, max_instant)
+    reminder.last_shown_at = max(shown_at, reminder.last_shown_at or shown_at)
+    publish_reminders_change(phone.id)
 
 
 def check_occurrences(reminder: Reminder, phone: ManagedPhone, cutoff: datetime) -> None:
@@ -61,12 +62,11 @@ def publish_reminders_change(phone_id: UUID) -> None:
     )
 
 
-def _record_status(reminder: Reminder, occurrence_at: datetime, status: OccurrenceStatus) -> bool:
-    """Store `status` unless a later occurrence or status is stored. Return whether it was."""
+def _record_status(reminder: Reminder, occurrence_at: datetime, status: OccurrenceStatus) -> None:
+    """Store `status` unless a later occurrence or status is stored."""
     if reminder.last_occurrence_at is not None:
         stored = (reminder.last_occurrence_at, STATUS_ORDER.index(reminder.last_occurrence_status))
         if (occurrence_at, STATUS_ORDER.index(status)) <= stored:
-            return False
+            return
     reminder.last_occurrence_at = occurrence_at
     reminder.last_occurrence_status = status
-    return True
