@@ -59,12 +59,9 @@ def serialize_call(phone: ManagedPhone, call: CallRecord, contact: Contact | Non
 
 def _match_contact(call: CallRecord, contacts: list[Contact]) -> Contact | None:
     """Matching by number too names the earlier calls of someone who became a contact later."""
-    matches = (
-        contact
-        for contact in contacts
-        if contact.id == call.contact_id or contact.number == call.number
-    )
-    return next(matches, None)
+    id_matches = [contact for contact in contacts if contact.id == call.contact_id]
+    number_matches = [contact for contact in contacts if contact.number == call.number]
+    return next(iter(id_matches or number_matches), None)
 
 
 def _serialize_own_call(phone: ManagedPhone, call: CallRecord) -> CallResponse:

@@ -3,17 +3,16 @@
 from dataclasses import replace
 from uuid import UUID
 
-import phonenumbers
 from blinker import Signal
 
 from kinline.clock import get_current_time
 from kinline.db import db
-from kinline.errors import InvalidInputError
 from kinline.modules.alerts.models import Alert, AlertKind
 from kinline.modules.alerts.service import raise_alert
 from kinline.modules.calls.history import serialize_call
 from kinline.modules.calls.inactivity import resolve_no_calls_alert
 from kinline.modules.calls.models import (
+    REJECTED_OUTCOMES,
     CallAction,
     CallDirection,
     CallOutcome,
@@ -32,7 +31,7 @@ from kinline.modules.contacts.service import find_contact_by_number
 from kinline.modules.emergency.service import list_emergency_recipients
 from kinline.modules.phones.events import publish_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
-from kinline.phone_numbers import is_emergency_number, parse_number
+from kinline.phone_numbers import is_emergency_number, normalize_call_number
 
 emergency_dialed = Signal("Sent with the ManagedPhone that is starting an emergency dial.")
 
@@ -61,7 +60,10 @@ def report_call(phone: ManagedPhone, call_id: UUID, body: CallReportRequest) -> 
 
     has_raised_alert = call.outcome == CallOutcome.EMERGENCY
     if not has_raised_alert:
-        call.outcome = CallOutcome.EMERGENCY if _is_emergency_dial(phone, call) else body.outcome
+        call.outcome = _resolve_outcome(phone, call, body.outcome)
+        # A device that got no answer in time has applied the rules itself.
+        if call.outcome in REJECTED_OUTCOMES and body.screening_reason:
+            call.screening_reason = body.screening_reason
         _raise_alert_if_emergency(phone, call)
     save_call(phone, call)
 
@@ -88,18 +90,10 @@ def _build_call(phone: ManagedPhone, call_id: UUID, details: CallDetails) -> Cal
         phone_id=phone.id,
         id=call_id,
         direction=details.direction,
-        number=_normalize_number(details.number or "", phone.region_code),
+        number=normalize_call_number(details.number or "", phone.region_code),
         started_at=details.started_at,
         video=False,
     )
-
-
-def _normalize_number(text: str, region_code: str) -> str | None:
-    """A call is never refused for its number: one that has no E.164 form keeps its digits."""
-    try:
-        return parse_number(text, region_code).e164
-    except InvalidInputError:
-        return phonenumbers.normalize_diallable_chars_only(text) or None
 
 
 def _get_stored_decision(call: CallRecord) -> CallDecision:
@@ -110,9 +104,14 @@ def _get_stored_decision(call: CallRecord) -> CallDecision:
     return decision if call.action else replace(decision, outcome=call.outcome)
 
 
-def _is_emergency_dial(phone: ManagedPhone, call: CallRecord) -> bool:
-    is_outgoing = call.direction == CallDirection.OUTGOING
-    return is_outgoing and is_emergency_number(call.number or "", phone.region_code)
+def _resolve_outcome(phone: ManagedPhone, call: CallRecord, reported: CallOutcome) -> CallOutcome:
+    """Only an outgoing call is an emergency dial: by its number, or because the device says so."""
+    if call.direction == CallDirection.OUTGOING:
+        is_emergency_dial = is_emergency_number(call.number or "", phone.region_code)
+        return CallOutcome.EMERGENCY if is_emergency_dial else reported
+    if reported == CallOutcome.EMERGENCY:
+        return CallOutcome.ANSWERED if call.duration_sec else CallOutcome.MISSED
+    return reported
 
 
 def _raise_alert_if_emergency(phone: ManagedPhone, call: CallRecord) -> None:
