@@ -12,7 +12,12 @@ from kinline.modules.listed_numbers.schemas import ListedNumberRequest, ListedNu
 from kinline.modules.phones.authorization import PhoneAccess
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import check_row_limit, get_phone_row
-from kinline.phone_numbers import format_number, parse_number
+from kinline.phone_numbers import (
+    format_number,
+    is_emergency_number,
+    normalize_call_number,
+    parse_number,
+)
 
 MAX_LISTED_NUMBER_COUNT = 500
 AUDIT_ACTION_BY_LIST_TYPE = {
@@ -40,7 +45,7 @@ def find_listed_number(phone: ManagedPhone, number: str | None) -> ListedNumber 
 def save_listed_number(access: PhoneAccess, body: ListedNumberRequest) -> ListedNumberResponse:
     """A number is on one list at most: saving it again moves it."""
     phone = access.phone
-    number = parse_number(body.number, phone.region_code).e164
+    number = _parse_listed_number(body, phone.region_code)
     sync_version = queue_sync_command(phone, CommandKind.SYNC_CONTACTS)
     listed_number = find_listed_number(phone, number)
     if listed_number is None:
@@ -65,6 +70,13 @@ def delete_listed_number(access: PhoneAccess, listed_number_id: UUID) -> None:
     queue_sync_command(access.phone, CommandKind.SYNC_CONTACTS)
     subject = format_number(listed_number.number, access.phone.region_code)
     record_audit_event(access, AuditAction.NUMBER_UNLISTED, subject)
+
+
+def _parse_listed_number(body: ListedNumberRequest, region_code: str) -> str:
+    call_number = normalize_call_number(body.number, region_code)
+    if body.from_call_record and call_number and not is_emergency_number(call_number, region_code):
+        return call_number
+    return parse_number(body.number, region_code).e164
 
 
 def _build_response(
