@@ -1,9 +1,9 @@
 """Typed configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Literal
 
-from pydantic import AfterValidator, Field, HttpUrl, SecretStr
+from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -18,8 +18,7 @@ class Config(BaseSettings):
     # Senders that wait on hung gateways hold up to 9 connections.
     database_pool_size: int = Field(default=16, ge=10)
     redis_url: str
-    # Flask resolves a relative path against the package, not the working directory.
-    media_directory: Annotated[Path, AfterValidator(Path.absolute)]
+    media_directory: Path
     map_directory: Path | None = None
     trusted_proxy_count: int = Field(default=0, ge=0)
     socket_async_mode: Literal["gevent", "threading"] = "gevent"
