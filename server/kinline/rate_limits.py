@@ -1,6 +1,6 @@
 """Rate limits, counted in Redis so that they hold across instances."""
 
-from flask import Flask, Response
+from flask import Flask, Response, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -25,6 +25,12 @@ def init_rate_limits(app: Flask, config: Config) -> None:
         RATELIMIT_HEADERS_ENABLED=True,
     )
     limiter.init_app(app)
+
+
+@limiter.request_filter
+def _is_call_start() -> bool:
+    """The limiter probes a failed Redis during any request, which must not delay a dial."""
+    return request.endpoint == "calls.start_call"
 
 
 def is_failure(response: Response) -> bool:
