@@ -1,0 +1,1 @@
+"""Runs the production entries, and the servers that they need, as processes on loopback."""
