@@ -1,0 +1,22 @@
+import { useMediaSource } from '@/hooks/useMediaSource';
+import { radius, sizes } from '@/styles/metrics';
+
+import { Photo } from './Photo';
+
+interface AvatarProps {
+  name: string;
+  photoUrl: string | null | undefined;
+  size?: number;
+}
+
+export function Avatar({ name, photoUrl, size = sizes.iconBox }: AvatarProps) {
+  const source = useMediaSource(photoUrl);
+  return (
+    <Photo
+      name={name}
+      source={source}
+      initialsSize={size * 0.38}
+      style={{ width: size, height: size, borderRadius: radius.pill }}
+    />
+  );
+}

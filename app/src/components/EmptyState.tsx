@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radius, spacing } from '@/styles/metrics';
+
+import { GradientPanel } from './GradientPanel';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface EmptyStateProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  icon?: IconName;
+  /** Shown in place of `icon`. */
+  illustration?: ReactNode;
+}
+
+/** `children` are the actions that fill the empty screen. */
+export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
+  return (
+    <Column gap="xl" justify="center" style={styles.container}>
+      <GradientPanel style={[styles.circle, { width: icon ? 128 : 200 }]}>
+        {icon ? <Icon name={icon} color="primary" size={56} /> : illustration}
+      </GradientPanel>
+      <Column gap="sm">
+        <Text role="heading" variant="figure" isCentered>
+          {title}
+        </Text>
+        <Text color="textMuted" isCentered>
+          {message}
+        </Text>
+      </Column>
+      <Column gap="md">{children}</Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+  circle: { alignSelf: 'center', aspectRatio: 1, borderRadius: radius.pill },
+});

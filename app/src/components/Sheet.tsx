@@ -1,0 +1,97 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, spacing } from '@/styles/metrics';
+import { createThemedStyles } from '@/styles/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { ToastHost } from './Toast';
+
+interface SheetProps extends PropsWithChildren {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet in a native modal, which confines screen readers and handles Android's back
+ * button. Its children mount when it opens. Text inputs belong on a screen, not here.
+ */
+export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          // Sliders and pickers in the content need their own drags.
+          enableContentPanningGesture={false}
+          topInset={insets.top + spacing.xl}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          style={styles.sheet}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            <Row justify="space-between">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+            </Row>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+        {isOpen && <ToastHost />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <Row justify="center" style={styles.handle}>
+      <Row style={styles.handleBar} />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: { height: spacing.xl },
+  handleBar: {
+    width: 40,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+}));

@@ -1,0 +1,78 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ApiForm } from '@/hooks/useApiForm';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { UPLOAD_MUTATION_KEY } from '@/queries/media';
+
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import type { ScreenFrameProps } from '../ScreenFrame';
+
+interface FormScreenProps<Values extends FieldValues>
+  extends Omit<ScreenFrameProps, 'footer'>, PropsWithChildren {
+  form: ApiForm<Values>;
+  submitLabel: string;
+  /** Closes the form without saving or asking, for example once its item is deleted. */
+  isObsolete?: boolean;
+  /** Called once the form is saved or obsolete. By default it goes back. */
+  onFinished?: () => void;
+}
+
+/** A form with a save button. It asks before unsaved changes are discarded. */
+export function FormScreen<Values extends FieldValues>({
+  form,
+  submitLabel,
+  isObsolete = false,
+  onFinished,
+  ...screen
+}: FormScreenProps<Values>) {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control: form.methods.control });
+  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
+  const isFinished = form.isSaved || isObsolete;
+
+  useDiscardConfirmation((isDirty || isUploading) && !isFinished);
+
+  const leaveScreen = useEffectEvent(() => (onFinished ? onFinished() : navigation.goBack()));
+  useEffect(() => {
+    if (isFinished) leaveScreen();
+  }, [isFinished]);
+
+  const footer = (
+    <>
+      {form.errorMessage !== null && (
+        <Banner tone="danger" icon="error" title={form.errorMessage} />
+      )}
+      <Button
+        label={submitLabel}
+        onPress={form.submit}
+        isLoading={isSubmitting}
+        disabled={isUploading}
+        requiresConnection
+      />
+    </>
+  );
+  return <Screen {...screen} footer={footer} />;
+}
+
+function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    void requestConfirmation({
+      title: t('forms.discardTitle'),
+      message: t('forms.discardMessage'),
+      confirmLabel: t('forms.discard'),
+      cancelLabel: t('forms.keepEditing'),
+    }).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+}

@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextInput, useWindowDimensions, type TextInputProps } from 'react-native';
+
+import { radius, sizes, spacing } from '@/styles/metrics';
+import { createThemedStyles, useTheme } from '@/styles/theme';
+import { inputTypography, typography } from '@/styles/typography';
+
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+import { FieldError } from './FieldError';
+
+/** The keyboard and autofill behaviour of each kind of content. */
+const INPUT_PROPS = {
+  text: {},
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+  phoneNumber: { inputMode: 'tel' },
+  currentPassword: { autoComplete: 'current-password', autoCapitalize: 'none', autoCorrect: false },
+  newPassword: { autoComplete: 'new-password', autoCapitalize: 'none', autoCorrect: false },
+} satisfies Record<string, TextInputProps>;
+
+interface TextFieldProps<Values extends FieldValues> extends Pick<
+  TextInputProps,
+  'autoComplete' | 'autoFocus' | 'multiline' | 'onSubmitEditing'
+> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
+  label: string;
+  kind?: keyof typeof INPUT_PROPS;
+  hint?: string;
+  isOptional?: boolean;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  kind = 'text',
+  hint,
+  isOptional,
+  ...inputProps
+}: TextFieldProps<Values>) {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { required: !isOptional && t('errors.required') } });
+  const isPassword = kind === 'currentPassword' || kind === 'newPassword';
+  const focusColor = isFocused ? 'primary' : undefined;
+  const highlightColor = error ? 'danger' : focusColor;
+
+  return (
+    <Column gap="xs">
+      <Row
+        style={[
+          styles.box,
+          highlightColor && {
+            borderColor: colors[highlightColor],
+            boxShadow: `0 0 0 1px ${colors[highlightColor]}`,
+          },
+        ]}
+      >
+        <Text
+          aria-hidden
+          variant="detail"
+          color={highlightColor ?? 'textMuted'}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        <TextInput
+          {...INPUT_PROPS[kind]}
+          {...inputProps}
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          secureTextEntry={isPassword && !isRevealed}
+          keyboardAppearance={scheme}
+          style={[
+            styles.input,
+            { paddingTop: spacing.sm + typography.detail.lineHeight * fontScale },
+            inputProps.multiline && styles.multiline,
+          ]}
+        />
+        {isPassword && (
+          <IconButton
+            icon={isRevealed ? 'visibility-off' : 'visibility'}
+            accessibilityLabel={t(isRevealed ? 'forms.hidePassword' : 'forms.showPassword')}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+      </Row>
+      <FieldError message={error?.message} />
+      {hint !== undefined && !error && (
+        <Text variant="detail" color="textMuted" style={styles.hint}>
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  label: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
+    pointerEvents: 'none',
+  },
+  input: {
+    ...inputTypography,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input - 2,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    color: colors.text,
+  },
+  multiline: { minHeight: 100, textAlignVertical: 'top' },
+  hint: { paddingHorizontal: spacing.xs },
+}));

@@ -1,0 +1,23 @@
+export const contacts = {
+  title: 'Contacts',
+  subtitle: '{{name}} · {{contactCount}} of {{maxCount}}',
+  add: 'Add contact',
+  new: 'New contact',
+  edit: 'Edit contact',
+  save: 'Save contact',
+  emptyTitle: 'No contacts yet',
+  emptyMessage: 'Add the people {{name}} likes to call. One tap on a face makes the call.',
+  name: 'Name',
+  number: 'Phone number',
+  video: 'Video',
+  allowVideo: 'Allow video',
+  allowVideoDetail: 'Can video call from the Kinline app',
+  alwaysAllow: 'Always allow',
+  alwaysAllowDetail: 'Ignores quiet hours and call limits',
+  blocked: 'Blocked',
+  blockedDetail: "Hidden on the phone, and can't ring it",
+  delete: 'Delete contact',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage:
+    "Their picture disappears from {{name}}'s phone, and they can no longer video call.",
+};

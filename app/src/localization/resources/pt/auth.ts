@@ -1,0 +1,31 @@
+import type * as en from '../en';
+
+export const auth: typeof en.auth = {
+  welcome: 'Olá de novo',
+  welcomeMessage: 'Inicie sessão para ver como estão todos.',
+  email: 'E-mail',
+  password: 'Palavra-passe',
+  newPassword: 'Nova palavra-passe',
+  passwordHint: 'Pelo menos 8 caracteres.',
+  optionalPasswordHint:
+    'Pelo menos 8 caracteres, ou deixe em branco para entrar com códigos por e-mail.',
+  yourName: 'O seu nome',
+  forgotPassword: 'Esqueceu-se da palavra-passe?',
+  signIn: 'Iniciar sessão',
+  emailMeCode: 'Enviar-me um código',
+  newHere: 'É a primeira vez?',
+  registerTitle: 'Criar uma conta',
+  registerMessage: 'Vamos enviar-lhe um código para confirmar que o e-mail é seu.',
+  createAccount: 'Criar conta',
+  codeSignInTitle: 'Entrar com um código',
+  codeSignInMessage: 'Não precisa de palavra-passe. Enviamos-lhe um código por e-mail.',
+  resetTitle: 'Escolha uma nova palavra-passe',
+  resetMessage: 'Vamos enviar-lhe um código. A sessão termina nos seus outros dispositivos.',
+  resetAndSignIn: 'Guardar e iniciar sessão',
+  sendCode: 'Enviar código',
+  checkEmail: 'Veja o seu e-mail',
+  codeSent: 'Enviámos um código para {{email}}. É válido durante 10 minutos.',
+  code: 'Código de 6 dígitos',
+  resendCode: 'Enviar novo código',
+  codeResent: 'Vai a caminho um novo código',
+};

@@ -1,0 +1,70 @@
+import type * as en from '../en';
+
+export const dashboard: typeof en.dashboard = {
+  online: 'Ligado · {{time}} para {{name}}',
+  lastSeen: 'Visto {{time}}',
+  battery: 'Bateria',
+  charging: 'A carregar',
+  notCharging: 'Sem carregar',
+  callsToday: 'Chamadas hoje',
+  tiles: {
+    videoCall: 'Vídeo',
+    contacts: 'Contactos',
+    reminders: 'Lembretes',
+    callHistory: 'Histórico',
+    activity: 'Atividade',
+    settings: 'Definições',
+    emergency: 'Emergência',
+    caregivers: 'Cuidadores',
+  },
+  videoReady: 'Disponível',
+  videoUnavailable: 'Indisponível',
+  videoOff: 'Desativado',
+  people_zero: 'Ninguém',
+  people_one: '{{count}} pessoa',
+  people_other: '{{count}} pessoas',
+  noReminder: 'Nenhum',
+  missed_zero: 'Sem perdidas',
+  missed_one: '{{count}} perdida',
+  missed_other: '{{count}} perdidas',
+  thisWeek: '{{callCount}} na semana',
+  settingsSync: {
+    applied: 'Atualizadas',
+    pending: 'A enviar…',
+    failed: 'Não aplicadas',
+  },
+  emergencyMode: {
+    normal: 'Ligação normal',
+    confirm: 'Perguntar',
+    caregiversFirst: 'Família primeiro',
+    subscription: 'Subscrição',
+  },
+  recentChanges: 'Alterações recentes',
+  recentChangesDetail: 'Quem alterou o quê, e quando',
+  phoneDetails: 'Detalhes do telemóvel',
+  role: {
+    owner: 'É responsável',
+    comanager: 'Faz parte da gestão',
+  },
+  setup: {
+    title: 'Primeiros passos',
+    progress: '{{doneCount}} de {{stepCount}} concluídos',
+    dismiss: 'Ocultar os primeiros passos',
+    contacts: {
+      title: 'Adicionar pessoas a quem ligar',
+      detail: 'Os rostos aparecem no telemóvel',
+    },
+    emergency: {
+      title: 'Escolher como tratar emergências',
+      detail: 'O que acontece em chamadas repetidas',
+    },
+    number: {
+      title: 'Adicionar o seu número',
+      detail: 'Para receber alertas por SMS',
+    },
+    invite: {
+      title: 'Convidar alguém',
+      detail: 'Partilhe os cuidados com a família',
+    },
+  },
+};
