@@ -1,0 +1,101 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createTestApp, pressButton } from '@test/createTestApp';
+import { ACCOUNT_ID } from '@test/resources/account';
+import { buildContact, serveContacts } from '@test/resources/contacts';
+import { buildPhone, PHONE_ID, servePhones } from '@test/resources/phones';
+
+async function renderOfflineContacts() {
+  const app = createTestApp();
+  serveContacts(app.api, [buildContact()]);
+  await app.renderScreen('Contacts', { phoneId: PHONE_ID });
+  await screen.findByText('Leo');
+  app.api.isReachable = false;
+  await app.socket.setConnected(false);
+  await screen.findByText("You're offline");
+  return app;
+}
+
+test('a telemetry event updates the phone', async () => {
+  const { socket, renderApp } = createTestApp();
+  await renderApp();
+  await screen.findByText('78%');
+
+  await socket.replayEvents([
+    'telemetry',
+    { ...buildPhone({ batteryPct: 41 }), phoneId: PHONE_ID },
+  ]);
+
+  expect(await screen.findByText('41%')).toBeVisible();
+});
+
+test('a reconnect refetches what changed meanwhile', async () => {
+  const { api, socket, renderApp } = createTestApp();
+  await renderApp();
+  await socket.setConnected(false);
+  servePhones(api, [buildPhone({ batteryPct: 41 })]);
+
+  await socket.setConnected(true);
+
+  expect(await screen.findByText('41%')).toBeVisible();
+});
+
+test('a phone is shown as last seen while the socket is disconnected', async () => {
+  const { socket, renderScreen } = createTestApp();
+  await renderScreen('Dashboard', { phoneId: PHONE_ID });
+  await screen.findByText(/^Online/);
+
+  await socket.setConnected(false);
+
+  expect(await screen.findByText('Last seen just now')).toBeOnTheScreen();
+});
+
+test('offline, cached data stays visible with its age', async () => {
+  await renderOfflineContacts();
+
+  expect(screen.getByText('Leo')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last updated/)).toBeVisible();
+});
+
+test('offline, edits are disabled', async () => {
+  await renderOfflineContacts();
+
+  expect(screen.getByRole('button', { name: 'Add contact' })).toBeDisabled();
+});
+
+test('Retry ends the offline state once the API answers', async () => {
+  const { api } = await renderOfflineContacts();
+  api.isReachable = true;
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(screen.queryByText("You're offline")).toBeNull());
+});
+
+test('removal from a phone closes its screens and purges it from storage', async () => {
+  const { api, socket, renderScreen } = createTestApp();
+  serveContacts(api, [buildContact()]);
+  await renderScreen('Contacts', { phoneId: PHONE_ID });
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('Leo'));
+  servePhones(api, []);
+
+  await socket.replayEvents([
+    'membership',
+    { phoneId: PHONE_ID, accountId: ACCOUNT_ID, role: 'owner', status: 'removed' },
+  ]);
+
+  expect(await screen.findByText('No phones yet')).toBeVisible();
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('queryCache')).not.toContain(PHONE_ID),
+  );
+});
+
+test('a 404 for a phone removes it', async () => {
+  const { api, renderScreen } = createTestApp();
+  api.failRoute('GET /phones/:phoneId/contacts', 404, { code: 'notFound' });
+
+  await renderScreen('Contacts', { phoneId: PHONE_ID });
+
+  expect(await screen.findByText('No phones yet')).toBeVisible();
+});

@@ -1,0 +1,49 @@
+import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { retrySync } from '@/api/generated/commands';
+import { pairPhone } from '@/api/generated/pairing';
+import { getPhoneSummary, listPhones } from '@/api/generated/phones';
+import type { PairRequest, PhoneResponse } from '@/api/types';
+
+import { PHONE_SCOPE, queryKeys } from './keys';
+import { removePhoneFromCache, storePhone } from './phoneCache';
+
+const phonesQuery = queryOptions({
+  queryKey: queryKeys.phones,
+  async queryFn({ client, signal }) {
+    const { items: phones } = await listPhones({ signal });
+    // Access may have ended while the app was closed and could not receive the event.
+    for (const { id } of client.getQueryData<PhoneResponse[]>(queryKeys.phones) ?? []) {
+      if (!phones.some((phone) => phone.id === id)) removePhoneFromCache(client, id);
+    }
+    return phones;
+  },
+});
+
+export function usePhones() {
+  return useQuery(phonesQuery);
+}
+
+export function usePhoneSummary(phoneId: string) {
+  return useQuery({
+    queryKey: queryKeys.phoneResource(phoneId, 'summary'),
+    queryFn: () => getPhoneSummary(phoneId),
+  });
+}
+
+export function usePairPhone() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: PairRequest) => pairPhone(body),
+    onSuccess: (phone) => storePhone(queryClient, phone),
+    meta: { hasInlineErrors: true },
+  });
+}
+
+export function useRetrySync(phoneId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => retrySync(phoneId),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [PHONE_SCOPE, phoneId] }),
+  });
+}

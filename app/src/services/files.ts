@@ -1,0 +1,4 @@
+export interface Files {
+  /** Returns the value that `FormData` needs to upload the local file at `uri`. */
+  createUploadPart(uri: string): Promise<Blob>;
+}

@@ -1,0 +1,3 @@
+import type { AddressBook } from '../addressBook';
+
+export const nativeAddressBook: AddressBook = {};

@@ -1,0 +1,3 @@
+import type { Audio } from '../audio';
+
+export const nativeAudio: Audio = {};

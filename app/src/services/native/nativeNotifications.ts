@@ -1,0 +1,3 @@
+import type { Notifications } from '../notifications';
+
+export const nativeNotifications: Notifications = {};

@@ -1,0 +1,29 @@
+import type { PermissionResponse } from 'expo';
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import * as Contacts from 'expo-contacts';
+import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+
+import type { PermissionName, Permissions } from '../permissions';
+
+interface PermissionMethods {
+  get: () => Promise<PermissionResponse>;
+  request: () => Promise<PermissionResponse>;
+}
+
+const METHODS: Record<PermissionName, PermissionMethods> = {
+  camera: { get: getCameraPermissionsAsync, request: requestCameraPermissionsAsync },
+  contacts: { get: Contacts.getPermissionsAsync, request: Contacts.requestPermissionsAsync },
+  microphone: { get: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
+  notifications: {
+    get: Notifications.getPermissionsAsync,
+    request: Notifications.requestPermissionsAsync,
+  },
+};
+
+export const nativePermissions: Permissions = {
+  getStatus: async (name) => (await METHODS[name].get()).status,
+  requestPermission: async (name) => (await METHODS[name].request()).status,
+  openSystemSettings: () => Linking.openSettings(),
+};

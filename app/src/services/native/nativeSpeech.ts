@@ -1,0 +1,3 @@
+import type { Speech } from '../speech';
+
+export const nativeSpeech: Speech = {};

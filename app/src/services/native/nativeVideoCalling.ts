@@ -1,0 +1,3 @@
+import type { VideoCalling } from '../videoCalling';
+
+export const nativeVideoCalling: VideoCalling = {};
