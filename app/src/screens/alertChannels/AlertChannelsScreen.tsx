@@ -1,0 +1,3 @@
+export function AlertChannelsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CallHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CaregiversScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InviteFormScreen() {
+  return null;
+}

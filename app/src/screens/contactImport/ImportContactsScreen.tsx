@@ -1,0 +1,3 @@
+export function ImportContactsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EmergencyScreen() {
+  return null;
+}

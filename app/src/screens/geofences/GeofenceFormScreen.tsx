@@ -1,0 +1,3 @@
+export function GeofenceFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GeofencesScreen() {
+  return null;
+}

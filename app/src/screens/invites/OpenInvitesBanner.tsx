@@ -1,0 +1,3 @@
+export function OpenInvitesBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListedNumberFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListedNumbersScreen() {
+  return null;
+}

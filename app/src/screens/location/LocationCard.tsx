@@ -1,0 +1,3 @@
+export function LocationCard() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LocationScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhoneDetailsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReplacePhoneScreen() {
+  return null;
+}

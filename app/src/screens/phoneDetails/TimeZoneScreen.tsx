@@ -1,0 +1,3 @@
+export function TimeZoneScreen() {
+  return null;
+}

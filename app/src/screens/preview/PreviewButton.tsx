@@ -1,0 +1,3 @@
+export function PreviewButton(_props: { phoneId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderFormScreen() {
+  return null;
+}

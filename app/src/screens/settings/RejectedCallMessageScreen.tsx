@@ -1,0 +1,3 @@
+export function RejectedCallMessageScreen() {
+  return null;
+}

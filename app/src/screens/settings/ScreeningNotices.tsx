@@ -1,0 +1,3 @@
+export function ScreeningNotices() {
+  return null;
+}

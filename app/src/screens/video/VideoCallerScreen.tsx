@@ -1,0 +1,3 @@
+export function VideoCallerScreen() {
+  return null;
+}
