@@ -36,7 +36,7 @@ def prepare_database(reset: bool) -> None:
 
     preview_url = f"http://localhost:{os.environ.get('PREVIEW_PORT', '8081')}"
     click.echo(f"\n  App:              {preview_url}")
-    click.echo(f"  Simulated phone:  {preview_url}/simulator")
+    click.echo(f"  Simulated phone:  {preview_url}/?simulator")
     click.echo(f"  Test logins:      {TEST_LOGINS}")
     click.echo(f"  Password:         {TEST_PASSWORD}\n")
 

@@ -1,0 +1,16 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+
+import { createBrowserServices } from './services';
+import { SimulatorPage } from './simulator/page/SimulatorPage';
+
+if (new URLSearchParams(location.search).has('simulator')) {
+  registerRootComponent(SimulatorPage);
+} else {
+  const services = createBrowserServices();
+  registerRootComponent(() => createElement(App, { services }));
+}

@@ -1,0 +1,3 @@
+import type { AddressBook } from '@/services/addressBook';
+
+export const browserAddressBook: AddressBook = {};

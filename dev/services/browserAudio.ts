@@ -1,0 +1,3 @@
+import type { Audio } from '@/services/audio';
+
+export const browserAudio: Audio = {};

@@ -1,0 +1,3 @@
+import type { Maps } from '@/services/maps';
+
+export const browserMaps: Maps = {};

@@ -1,0 +1,3 @@
+import type { Notifications } from '@/services/notifications';
+
+export const browserNotifications: Notifications = {};

@@ -1,0 +1,3 @@
+import type { VideoCalling } from '@/services/videoCalling';
+
+export const browserVideoCalling: VideoCalling = {};
