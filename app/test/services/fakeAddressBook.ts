@@ -1,0 +1,5 @@
+import type { AddressBook } from '@/services/addressBook';
+
+export function createFakeAddressBook() {
+  return {} satisfies AddressBook;
+}

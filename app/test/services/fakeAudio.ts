@@ -1,0 +1,5 @@
+import type { Audio } from '@/services/audio';
+
+export function createFakeAudio() {
+  return {} satisfies Audio;
+}

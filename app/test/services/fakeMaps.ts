@@ -1,0 +1,5 @@
+import type { Maps } from '@/services/maps';
+
+export function createFakeMaps() {
+  return {} satisfies Maps;
+}

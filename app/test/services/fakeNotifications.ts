@@ -1,0 +1,5 @@
+import type { Notifications } from '@/services/notifications';
+
+export function createFakeNotifications() {
+  return {} satisfies Notifications;
+}

@@ -1,0 +1,5 @@
+import type { Speech } from '@/services/speech';
+
+export function createFakeSpeech() {
+  return {} satisfies Speech;
+}

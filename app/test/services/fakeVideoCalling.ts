@@ -1,0 +1,5 @@
+import type { VideoCalling } from '@/services/videoCalling';
+
+export function createFakeVideoCalling() {
+  return {} satisfies VideoCalling;
+}
