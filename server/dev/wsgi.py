@@ -1,5 +1,5 @@
 from dev.app import create_dev_app
-from kinline.modules.monitoring.uptime import start_uptime_reporter
+from kinline.api_loops import start_api_loops
 
 app = create_dev_app()
-start_uptime_reporter(app)
+start_api_loops(app)

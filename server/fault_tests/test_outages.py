@@ -31,6 +31,15 @@ def test_low_battery_is_delivered_after_the_outage(cluster, family, name):
     assert wait_for_recovery(lambda: list_pushes(cluster, family, "lowBattery"))
 
 
+def test_refused_emergency_is_retried_without_the_worker(cluster, family, monkeypatch):
+    cluster.processes["worker"].kill()
+    monkeypatch.setattr(cluster.deployment.webhook_sink, "response_status", 503)
+
+    dial_emergency(family)
+
+    assert wait_for_recovery(lambda: len(list_pushes(cluster, family, "emergency")) >= 2)
+
+
 def test_heartbeat_announces_a_command_queued_without_redis(cluster, family):
     cluster.processes["redis"].kill()
 

@@ -1,10 +1,23 @@
-"""Renders e-mails in plain text and branded HTML."""
+"""E-mails, in plain text and branded HTML."""
 
 from flask import render_template
 
+from kinline.context import get_gateways
+from kinline.db import commit_transaction
+from kinline.errors import ErrorCode, ServiceUnavailableError
+from kinline.gateways.errors import GatewayError
 from kinline.gateways.mail import Email
 from kinline.localization import Language
 from kinline.schemas import normalize_text
+
+
+def commit_and_send_email(email: Email) -> None:
+    """Send an e-mail whose failure the caller must see, holding no lock or connection meanwhile."""
+    commit_transaction()
+    try:
+        get_gateways().mail.send(email)
+    except GatewayError as error:
+        raise ServiceUnavailableError(str(error), code=ErrorCode.MAIL_UNAVAILABLE) from error
 
 
 def render_email(

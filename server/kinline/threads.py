@@ -1,12 +1,16 @@
 """Work that must not block the request's own event loop."""
 
+import time
 from collections.abc import Callable
 from threading import Thread
 from typing import TypeVar
 
 import gevent
 import structlog
-from flask import current_app
+from flask import Flask, current_app
+from flask.ctx import AppContext
+
+from kinline.db import commit_transaction
 
 ResultT = TypeVar("ResultT")
 
@@ -31,13 +35,24 @@ def run_in_native_thread(function: Callable[[], ResultT]) -> ResultT:
 
 def start_background_thread(function: Callable[[], None]) -> None:
     """Run `function` in its own application context without waiting for it."""
-    app_context = current_app.app_context()
+    Thread(target=_run_in_context, args=(current_app.app_context(), function), daemon=True).start()
 
-    def run_in_context() -> None:
-        try:
-            with app_context:
-                function()
-        except Exception:
-            logger.exception("background_thread_failed")
 
-    Thread(target=run_in_context, daemon=True).start()
+def start_periodic_thread(app: Flask, function: Callable[[], None], interval_seconds: int) -> None:
+    """Run `function` as one transaction every `interval_seconds`, until the process ends."""
+
+    def run_periodically() -> None:
+        while True:
+            _run_in_context(app.app_context(), function)
+            time.sleep(interval_seconds)
+
+    Thread(target=run_periodically, daemon=True).start()
+
+
+def _run_in_context(app_context: AppContext, function: Callable[[], None]) -> None:
+    try:
+        with app_context:
+            function()
+            commit_transaction()
+    except Exception:
+        logger.exception("background_thread_failed")

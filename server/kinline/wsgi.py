@@ -2,15 +2,15 @@
 
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from kinline.api_loops import start_api_loops
 from kinline.config import Config
-from kinline.modules.monitoring.uptime import start_uptime_reporter
 from kinline.production import create_production_app
 from kinline.request_logs import init_request_logs
 from kinline.websocket_limits import limit_websockets
 
 flask_app = create_production_app()
 init_request_logs(flask_app)
-start_uptime_reporter(flask_app)
+start_api_loops(flask_app)
 
 # Each proxy appends to X-Forwarded-For, but X-Forwarded-Proto stays a single value.
 _proxy_count = Config().trusted_proxy_count

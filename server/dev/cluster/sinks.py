@@ -52,6 +52,7 @@ class WebhookSink(ThreadingHTTPServer):
         super().__init__((LOOPBACK_HOST, 0), _WebhookHandler)
         self.url = f"http://{LOOPBACK_HOST}:{self.server_port}"
         self.requests: list[WebhookRequest] = []
+        self.response_status = HTTPStatus.NO_CONTENT
 
     def list_bodies(self, **expected_fields: str) -> list[dict[str, Any]]:
         bodies = (request.body for request in self.requests)
@@ -64,7 +65,7 @@ class _WebhookHandler(BaseHTTPRequestHandler):
     def do_POST(self) -> None:
         body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
         self.server.requests.append(WebhookRequest(body, time.monotonic()))
-        self.send_response_only(HTTPStatus.NO_CONTENT)
+        self.send_response_only(self.server.response_status)
         self.end_headers()
 
 

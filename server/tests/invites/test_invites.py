@@ -1,8 +1,10 @@
 from datetime import timedelta
 from functools import partial
+from unittest.mock import Mock
 
 import pytest
 
+from kinline.gateways.errors import GatewayError
 from tests.support.clients import AccountClient, pair_phone
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import ContactBodyFactory
@@ -125,3 +127,13 @@ def test_removal_revokes_the_invites_that_the_member_sent(
     owner_client.delete(f"{phone.path}/members/{comanager_client.account_id}")
 
     assert accept_invite(stranger_client, invite).status_code == 404
+
+
+def test_create_invite_reports_a_mail_failure(owner_client, phone, gateways, monkeypatch):
+    monkeypatch.setattr(gateways.mail, "send", Mock(side_effect=GatewayError))
+
+    response = owner_client.post(
+        f"{phone.path}/invites", json={"email": "new@example.com", "role": "comanager"}
+    )
+
+    assert (response.status_code, response.json["code"]) == (503, "mailUnavailable")

@@ -72,3 +72,13 @@ def test_outage_in_front_of_the_api_raises_no_alerts(owner_client, run_api):
     check_offline_phones()
 
     assert list_alerts(owner_client) == []
+
+
+def test_phones_that_stay_silent_together_raise_alerts_in_the_end(owner_client, run_api):
+    for _ in range(MIN_PHONES_FOR_OUTAGE):
+        pair_phone(owner_client)
+    run_api(minutes=6 * 60 + 1)
+
+    check_offline_phones()
+
+    assert len(list_alerts(owner_client)) == MIN_PHONES_FOR_OUTAGE

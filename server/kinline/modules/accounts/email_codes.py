@@ -7,11 +7,10 @@ from datetime import timedelta
 from sqlalchemy.dialects.postgresql import insert
 
 from kinline.clock import get_current_time
-from kinline.context import get_config, get_gateways
+from kinline.context import get_config
 from kinline.db import commit_transaction, db
-from kinline.emails import render_email
-from kinline.errors import ErrorCode, InvalidInputError, ServiceUnavailableError
-from kinline.gateways.errors import GatewayError
+from kinline.emails import commit_and_send_email, render_email
+from kinline.errors import ErrorCode, InvalidInputError
 from kinline.localization import Language, LocalizedText
 from kinline.modules.accounts.models import EmailCode
 
@@ -37,9 +36,6 @@ def send_email_code(email: str, language: Language) -> None:
         .values(email=email, **values)
         .on_conflict_do_update(index_elements=[EmailCode.email], set_=values)
     )
-    # Releases the database connection for the duration of the SMTP exchange.
-    commit_transaction()
-
     message = render_email(
         to=email,
         language=language,
@@ -47,10 +43,7 @@ def send_email_code(email: str, language: Language) -> None:
         paragraphs=[CODE_INSTRUCTIONS.format(language)],
         code=code,
     )
-    try:
-        get_gateways().mail.send(message)
-    except GatewayError as error:
-        raise ServiceUnavailableError(str(error), code=ErrorCode.MAIL_UNAVAILABLE) from error
+    commit_and_send_email(message)
 
 
 def consume_email_code(email: str, code: str) -> None:

@@ -1,13 +1,12 @@
 from datetime import timedelta
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
 
 from kinline.clock import get_current_time
-from kinline.context import get_gateways
-from kinline.db import db, run_after_commit
+from kinline.db import db
+from kinline.emails import commit_and_send_email
 from kinline.errors import ErrorCode, InvalidInputError, NotFoundError
 from kinline.modules.accounts.models import Account
 from kinline.modules.audit.models import AuditAction
@@ -115,7 +114,7 @@ def _send_invite(access: PhoneAccess, invite: Membership) -> None:
     invite.invited_by_id = access.account.id
     invite.invite_expires_at = get_current_time() + INVITE_LIFETIME
     publish_membership(invite)
-    run_after_commit(partial(get_gateways().mail.send, render_invite_email(access, invite)))
+    commit_and_send_email(render_invite_email(access, invite))
 
 
 def _get_sent_invite(access: PhoneAccess, invite_id: UUID) -> Membership:

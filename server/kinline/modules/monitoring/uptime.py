@@ -1,44 +1,22 @@
 """Tells a server outage from an offline phone, so that an outage raises no offline alerts."""
 
-import time
 from datetime import timedelta
-from threading import Thread
 
-import structlog
-from flask import Flask
 from sqlalchemy import case, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import SQLAlchemyError
 
 from kinline.clock import get_current_time
-from kinline.db import commit_transaction, db
+from kinline.db import db
 from kinline.modules.monitoring.models import ServerUptime
 from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
 
 UPTIME_ROW_ID = 1
-REPORT_INTERVAL_SECONDS = 30
 API_TIMEOUT = timedelta(minutes=5)
 RECONNECT_GRACE_PERIOD = timedelta(minutes=5)
 # Fewer phones than this may all lose their connection together by chance.
 MIN_PHONES_FOR_OUTAGE = 10
-
-logger = structlog.get_logger()
-
-
-def start_uptime_reporter(app: Flask) -> None:
-    """Record, for as long as this process runs, that an API instance is up."""
-
-    def report_periodically() -> None:
-        while True:
-            with app.app_context():
-                try:
-                    record_api_uptime()
-                    commit_transaction()
-                except SQLAlchemyError:
-                    logger.exception("uptime_report_failed")
-            time.sleep(REPORT_INTERVAL_SECONDS)
-
-    Thread(target=report_periodically, daemon=True).start()
+# A care home that loses its connection looks the same, so its alerts are only delayed.
+MAX_INFERRED_OUTAGE = timedelta(hours=6)
 
 
 def record_api_uptime() -> None:
@@ -72,7 +50,9 @@ def detect_recent_outage() -> bool:
 def _did_all_phones_disconnect_together() -> bool:
     """Detects a failure in front of the API, such as the proxy, DNS or a certificate."""
     last_request_at = db.session.scalar(select(func.max(ManagedPhone.last_seen_at)))
-    if last_request_at is None or get_current_time() - last_request_at <= ONLINE_TIMEOUT:
+    if last_request_at is None:
+        return False
+    if not ONLINE_TIMEOUT < get_current_time() - last_request_at <= MAX_INFERRED_OUTAGE:
         return False
     statement = select(func.count()).where(
         ManagedPhone.last_seen_at >= last_request_at - ONLINE_TIMEOUT
