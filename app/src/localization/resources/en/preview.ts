@@ -1,1 +1,21 @@
-export const preview = {};
+export const preview = {
+  open: 'Preview',
+  title: 'What {{name}} sees',
+  nextNote: 'Shown with the next reminder ({{time}}).',
+  notSynced: "Includes changes that haven't reached the phone yet.",
+  emergency: 'Emergency',
+  dialPad: 'Dial a number',
+  noteHint: 'Tap when done',
+  noContacts: 'Family and friends will appear here.',
+  battery: 'Battery {{batteryPct}}%',
+  batteryCharging: 'Battery {{batteryPct}}%, charging',
+  missedCalls_one: '{{count}} missed call',
+  missedCalls_other: '{{count}} missed calls',
+  dayPeriods: {
+    beforeDawn: '{{weekday}}, still night',
+    morning: '{{weekday}} morning',
+    afternoon: '{{weekday}} afternoon',
+    evening: '{{weekday}} evening',
+    night: '{{weekday}} night',
+  },
+};
