@@ -8,6 +8,8 @@ export type DisplaySettings = Pick<
   'darkMode' | 'largeText' | 'highContrast' | 'tremorMode'
 >;
 
+export const HANDSET_SIZE = { width: 340, height: 680 };
+
 const LIGHT_COLORS = {
   background: '#FFFFFF',
   text: '#1E232C',

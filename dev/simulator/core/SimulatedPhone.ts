@@ -92,6 +92,10 @@ export class SimulatedPhone {
     });
   }
 
+  refreshConfig(): Promise<void> {
+    return this.enqueueTask(() => this.loadConfig());
+  }
+
   updateReadings(changes: Partial<Readings>): Promise<void> {
     this.store.setState(({ readings }) => ({ readings: { ...readings, ...changes } }));
     return this.enqueueTask(() => this.sendReadings());
