@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+
+import type { ReminderResponse } from '@/api/types';
+import { useContacts } from '@/queries/contacts';
+import { useReminders } from '@/queries/reminders';
+import { useSettings } from '@/queries/settings';
+import { useServices } from '@/services';
+import { getSession } from '@/stores/session';
+
+/** Joins the phone's contacts, reminders and settings into one query for `QueryView`. */
+export function usePreviewQuery(phoneId: string) {
+  const { apiUrl } = useServices();
+  const queries = [useContacts(phoneId), useReminders(phoneId), useSettings(phoneId)] as const;
+  const [{ data: contactList }, { data: reminderList }, { data: settings }] = queries;
+
+  const contacts = useMemo(() => {
+    const headers = { Authorization: `Bearer ${getSession()?.token}` };
+    return contactList?.items.map((contact) => ({
+      ...contact,
+      imageSource: contact.photoUrl ? { uri: apiUrl + contact.photoUrl, headers } : null,
+    }));
+  }, [apiUrl, contactList]);
+
+  const isSynced = queries.every((query) => query.data?.syncStatus === 'applied');
+  const unloadedQueries = queries.filter((query) => query.data === undefined);
+  return {
+    data:
+      contacts && reminderList && settings
+        ? { contacts, settings, nextNote: findNextNote(reminderList.items), isSynced }
+        : undefined,
+    error: unloadedQueries.find((query) => query.error)?.error ?? null,
+    errorUpdateCount: Math.max(0, ...unloadedQueries.map((query) => query.errorUpdateCount)),
+    isFetching: unloadedQueries.some((query) => query.isFetching),
+    refetch: () => unloadedQueries.forEach((query) => void query.refetch()),
+  };
+}
+
+function findNextNote(reminders: ReminderResponse[]) {
+  const notes = reminders.flatMap(({ text, nextOccurrenceAt }) =>
+    nextOccurrenceAt ? [{ text, occurrenceAt: nextOccurrenceAt }] : [],
+  );
+  notes.sort((first, second) => Date.parse(first.occurrenceAt) - Date.parse(second.occurrenceAt));
+  return notes[0];
+}
