@@ -16,6 +16,8 @@ import { ToastHost } from './Toast';
 interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
+  /** Set it to false while `onClose` may leave the sheet open: a swipe hides the sheet first. */
+  closesOnSwipe?: boolean;
   onClose: () => void;
 }
 
@@ -23,7 +25,7 @@ interface SheetProps extends PropsWithChildren {
  * A bottom sheet in a native modal, which confines screen readers and handles Android's back
  * button. Its children mount when it opens. Text inputs belong on a screen, not here.
  */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
+export function Sheet({ isOpen, title, closesOnSwipe = true, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -43,7 +45,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps) {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          enablePanDownToClose
+          enablePanDownToClose={closesOnSwipe}
           // Sliders and pickers in the content need their own drags.
           enableContentPanningGesture={false}
           topInset={insets.top + spacing.xl}

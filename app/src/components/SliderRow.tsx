@@ -1,8 +1,10 @@
 import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
 
 import { sizes } from '@/styles/metrics';
 import { useTheme } from '@/styles/theme';
 
+import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { useIsDisabled, type DisabledProps } from './Touchable';
@@ -18,6 +20,7 @@ interface SliderRowProps extends DisabledProps {
   onChange: (value: number) => void;
 }
 
+/** A slider between two step buttons, which are its alternative to dragging. */
 export function SliderRow({
   label,
   valueText,
@@ -28,34 +31,51 @@ export function SliderRow({
   onChange,
   ...disabledProps
 }: SliderRowProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const isDisabled = useIsDisabled(disabledProps);
   return (
-    <Column>
+    <Column gap="sm">
       <Row justify="space-between" gap="md">
         <Text variant="label">{label}</Text>
         <Text variant="title" color="primary">
           {valueText}
         </Text>
       </Row>
-      <Slider
-        aria-label={label}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        disabled={isDisabled}
-        tapToSeek
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.primary}
-        maximumTrackTintColor={colors.inputBorder}
-        thumbTintColor={colors.primary}
-        style={{ height: sizes.touchTarget }}
-      />
+      <Row gap="sm">
+        <IconButton
+          icon="remove"
+          variant="tinted"
+          accessibilityLabel={t('common.decrease', { name: label })}
+          disabled={isDisabled || value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <Slider
+          aria-label={label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={valueText}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          disabled={isDisabled}
+          tapToSeek
+          onValueChange={onChange}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.inputBorder}
+          thumbTintColor={colors.primary}
+          style={{ flex: 1, height: sizes.touchTarget }}
+        />
+        <IconButton
+          icon="add"
+          variant="tinted"
+          accessibilityLabel={t('common.increase', { name: label })}
+          disabled={isDisabled || value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </Row>
     </Column>
   );
 }
