@@ -7,10 +7,17 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
-import { getSettings, updateSettings } from '@/api/generated/settings';
+import {
+  getSettings,
+  resumeScreening,
+  suspendScreening,
+  undoSettingsChange,
+  updateSettings,
+} from '@/api/generated/settings';
 import type { SettingsResponse, SettingsUpdateRequest } from '@/api/types';
 
 import { queryKeys } from './keys';
+import { refetchPhoneResources } from './phoneCache';
 
 export type SettingsChanges = Partial<Omit<SettingsUpdateRequest, 'version'>>;
 
@@ -55,6 +62,28 @@ export function useUpdateSettings(phoneId: string, { hasInlineErrors = false } =
       void queryClient.invalidateQueries({ queryKey });
     },
     meta: { hasInlineErrors },
+  });
+}
+
+export function useSetScreeningSuspended(phoneId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (isSuspended: boolean) =>
+      isSuspended ? suspendScreening(phoneId) : resumeScreening(phoneId),
+    onSuccess: () =>
+      Promise.all([
+        refetchPhoneResources(queryClient, phoneId, ['settings']),
+        queryClient.invalidateQueries({ queryKey: queryKeys.phones }),
+      ]),
+  });
+}
+
+export function useUndoSettingsChange(phoneId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (auditEventId: string) => undoSettingsChange(phoneId, auditEventId),
+    onSuccess: () => refetchPhoneResources(queryClient, phoneId, ['settings', 'auditEvents']),
+    meta: { hasInlineErrors: true },
   });
 }
 
