@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { ReminderResponse } from '@/api/types';
+import type { ContactResponse, ReminderResponse } from '@/api/types';
 import { useContacts } from '@/queries/contacts';
 import { useReminders } from '@/queries/reminders';
 import { useSettings } from '@/queries/settings';
@@ -9,17 +9,9 @@ import { getSession } from '@/stores/session';
 
 /** Joins the phone's contacts, reminders and settings into one query for `QueryView`. */
 export function usePreviewQuery(phoneId: string) {
-  const { apiUrl } = useServices();
   const queries = [useContacts(phoneId), useReminders(phoneId), useSettings(phoneId)] as const;
   const [{ data: contactList }, { data: reminderList }, { data: settings }] = queries;
-
-  const contacts = useMemo(() => {
-    const headers = { Authorization: `Bearer ${getSession()?.token}` };
-    return contactList?.items.map((contact) => ({
-      ...contact,
-      imageSource: contact.photoUrl ? { uri: apiUrl + contact.photoUrl, headers } : null,
-    }));
-  }, [apiUrl, contactList]);
+  const contacts = useContactsWithImages(contactList?.items);
 
   const isSynced = queries.every((query) => query.data?.syncStatus === 'applied');
   const unloadedQueries = queries.filter((query) => query.data === undefined);
@@ -33,6 +25,17 @@ export function usePreviewQuery(phoneId: string) {
     isFetching: unloadedQueries.some((query) => query.isFetching),
     refetch: () => unloadedQueries.forEach((query) => void query.refetch()),
   };
+}
+
+function useContactsWithImages(contacts: ContactResponse[] | undefined) {
+  const { apiUrl } = useServices();
+  return useMemo(() => {
+    const headers = { Authorization: `Bearer ${getSession()?.token}` };
+    return contacts?.map((contact) => ({
+      ...contact,
+      imageSource: contact.photoUrl ? { uri: apiUrl + contact.photoUrl, headers } : null,
+    }));
+  }, [apiUrl, contacts]);
 }
 
 function findNextNote(reminders: ReminderResponse[]) {
