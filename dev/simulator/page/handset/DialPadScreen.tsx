@@ -22,26 +22,25 @@ export function DialPadScreen({ onClose }: { onClose: () => void }) {
     if (number !== '') calls.dialNumber(number);
   }
 
-  const actions = (
-    <Row style={{ gap: targetGap }}>
-      <SeniorButton isIconOnly icon="arrow-back" label="Back" onPress={onClose} />
-      <Column grow>
-        <SeniorButton tone="positive" icon="call" label="Call" onPress={dialNumber} />
-      </Column>
-      <SeniorButton
-        isIconOnly
-        icon="backspace"
-        label="Delete digit"
-        onPress={() => setNumber(number.slice(0, -1))}
-      />
-    </Row>
-  );
   return (
-    <HandsetScreen actions={actions}>
+    <HandsetScreen>
       <SeniorText variant="page" color={number ? 'text' : 'textMuted'}>
         {number || 'Dial a number'}
       </SeniorText>
-      <Row wrap style={[styles.keys, { gap: targetGap }]}>
+      {/* Call is far from where End call appears, so that a double tap cannot end the dial. */}
+      <Row style={[styles.row, { gap: targetGap }]}>
+        <SeniorButton isIconOnly icon="arrow-back" label="Back" onPress={onClose} />
+        <Column grow>
+          <SeniorButton tone="positive" icon="call" label="Call" onPress={dialNumber} />
+        </Column>
+        <SeniorButton
+          isIconOnly
+          icon="backspace"
+          label="Delete digit"
+          onPress={() => setNumber(number.slice(0, -1))}
+        />
+      </Row>
+      <Row wrap style={[styles.row, { gap: targetGap }]}>
         {KEYS.map((key) => (
           <SeniorTouchable
             key={key}
@@ -60,7 +59,7 @@ export function DialPadScreen({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  keys: { width: '100%' },
+  row: { width: '100%' },
   key: {
     flexGrow: 1,
     flexBasis: '26%',
