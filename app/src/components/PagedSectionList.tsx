@@ -1,7 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
+import { Banner } from './Banner';
+import type { ScreenQuery } from './ConnectionBanner';
 import { ListGroupItem, SectionTitle } from './ListGroup';
 import { QueryView } from './QueryView';
 import { Skeleton } from './Skeleton';
@@ -9,6 +12,8 @@ import { useScrollProps } from './useScrollProps';
 
 interface PagedSectionListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
+  /** What pull to refresh reloads, if that is more than `query`. */
+  refreshQuery?: ScreenQuery;
   /** Consecutive items with the same title form one section. */
   getSectionTitle: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
@@ -19,12 +24,13 @@ interface PagedSectionListProps<Item> {
 /** A virtualized log that loads its next page as the end comes into view. */
 export function PagedSectionList<Item extends { id: string }>({
   query,
+  refreshQuery = query,
   getSectionTitle,
   renderRow,
   header,
   emptyState,
 }: PagedSectionListProps<Item>) {
-  const scrollProps = useScrollProps({ query, gap: 0 });
+  const scrollProps = useScrollProps({ query: refreshQuery, gap: 0 });
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -46,7 +52,21 @@ export function PagedSectionList<Item extends { id: string }>({
       onEndReached={loadNextPage}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
-      ListFooterComponent={query.isFetchingNextPage ? <Skeleton count={2} /> : null}
+      ListFooterComponent={<NextPageStatus query={query} />}
+    />
+  );
+}
+
+function NextPageStatus({ query }: { query: UseInfiniteQueryResult }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) return <Skeleton count={2} />;
+  if (!query.hasNextPage || !query.isError) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="cloud-off"
+      title={t('common.loadFailed')}
+      action={{ label: t('common.retry'), onPress: () => void query.fetchNextPage() }}
     />
   );
 }

@@ -1,3 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CallOutcome } from '@/api/types';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedSectionList } from '@/components/PagedSectionList';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { useNow } from '@/hooks/useNow';
+import { useCurrentPhone } from '@/providers/PhoneScope';
+import { useCalls } from '@/queries/calls';
+import { CallButton } from '@/screens/common/CallButton';
+import { useTimeZoneNote } from '@/screens/common/usePhonePresence';
+import { formatDay } from '@/utils/formatTime';
+import { parseWallClock, toWallClock } from '@/utils/wallClock';
+
+import { CallRow } from './CallRow';
+import { CallSheet } from './CallSheet';
+import { OutcomeFilter } from './OutcomeFilter';
+
 export function CallHistoryScreen() {
-  return null;
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const phone = useCurrentPhone();
+  const subtitle = useTimeZoneNote(phone) ?? phone.seniorName;
+  const today = toWallClock(useNow(60_000), phone.utcOffsetMin);
+  const [outcome, setOutcome] = useState<CallOutcome | null>(null);
+  const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
+  const callsQuery = useCalls(phone.id, outcome);
+  const selectedCall = callsQuery.data?.find((call) => call.id === selectedCallId);
+
+  const emptyState = outcome ? (
+    <EmptyState
+      icon="filter-list"
+      title={t('calls.noMatchesTitle')}
+      message={t('calls.noMatchesMessage', { outcome: t(`calls.statuses.${outcome}`) })}
+    >
+      <Button variant="outlined" label={t('calls.showAll')} onPress={() => setOutcome(null)} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="history"
+      title={t('calls.emptyTitle')}
+      message={t('calls.emptyMessage', { name: phone.seniorName })}
+    >
+      <CallButton phone={phone} />
+    </EmptyState>
+  );
+
+  return (
+    <ScreenFrame title={t('calls.title')} subtitle={subtitle} query={callsQuery}>
+      <OutcomeFilter value={outcome} onChange={setOutcome} />
+      <PagedSectionList
+        // Each filter's list starts at the top.
+        key={outcome}
+        query={callsQuery}
+        getSectionTitle={(call) => formatDay(parseWallClock(call.startedAt), today)}
+        renderRow={(call) => <CallRow call={call} onPress={() => setSelectedCallId(call.id)} />}
+        emptyState={emptyState}
+      />
+      {/* A modal would cover the screen that a pressed notification opens. */}
+      {selectedCall && isFocused && (
+        <CallSheet call={selectedCall} onClose={() => setSelectedCallId(null)} />
+      )}
+    </ScreenFrame>
+  );
 }

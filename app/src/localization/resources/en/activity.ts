@@ -1,1 +1,33 @@
-export const activity = {};
+export const activity = {
+  title: 'Activity',
+  period: 'Period',
+  dayCount_one: '{{count}} day',
+  dayCount_other: '{{count}} days',
+  callCount_one: '{{count}} call',
+  callCount_other: '{{count}} calls',
+  partnerCount_one: '{{count}} person',
+  partnerCount_other: '{{count}} people',
+  noCalls: 'None made or answered',
+  trend: {
+    week: {
+      up: 'Up {{difference}} this week',
+      down: 'Down {{difference}} this week',
+      same: 'Same as last week',
+    },
+    month: {
+      up: 'Up {{difference}} this month',
+      down: 'Down {{difference}} this month',
+      same: 'Same as last month',
+    },
+  },
+  noCallsSetting: 'Tell me after no calls for',
+  settingUnavailable: "The no-calls alert setting didn't load",
+  nightCallCount_zero: 'No calls made at night',
+  nightCallCount_one: '{{count}} call made at night',
+  nightCallCount_other: '{{count}} calls made at night',
+  nightHours: 'Between {{start}} and {{end}}',
+  partners: 'Who {{name}} talks to',
+  lastCallToday: 'Last call today',
+  lastCall_one: 'Last call yesterday',
+  lastCall_other: 'Last call {{count}} days ago',
+};

@@ -1,3 +1,92 @@
 import type * as en from '../en';
 
-export const calls: typeof en.calls = {};
+export const calls: typeof en.calls = {
+  title: 'Histórico de chamadas',
+  filter: 'Filtrar por resultado',
+  all: 'Todas',
+  showAll: 'Ver todas as chamadas',
+  emptyTitle: 'Ainda não há chamadas',
+  emptyMessage: 'As chamadas de e para {{name}} aparecem aqui assim que acontecem.',
+  noMatchesTitle: 'Não há chamadas assim',
+  noMatchesMessage: 'Não há nada em «{{outcome}}».',
+  withheldNumber: 'Número privado',
+  types: { in: 'Recebida', out: 'Efetuada', video: 'Vídeo' },
+  statuses: {
+    inProgress: 'A decorrer',
+    answered: 'Atendida',
+    missed: 'Não atendida',
+    blocked: 'Bloqueada',
+    quiet: 'Retida nas horas de silêncio',
+    repeatLimited: 'Retida por repetição',
+    autoAnswered: 'Atendimento automático',
+    emergency: 'Emergência',
+  },
+  results: {
+    in: {
+      inProgress: 'A chamada chegou, e o telemóvel ainda não disse como terminou.',
+      answered: '{{name}} atendeu.',
+      missed: 'O telemóvel tocou, mas {{name}} não atendeu.',
+      blocked: 'O telemóvel não tocou.',
+      quiet: 'O telemóvel não tocou, porque a chamada chegou nas horas de silêncio.',
+      repeatLimited: 'O telemóvel não tocou, porque este número atingiu o limite de repetições.',
+      autoAnswered: 'O telemóvel atendeu sozinho, porque o atendimento automático estava ligado.',
+    },
+    out: {
+      inProgress: '{{name}} fez esta chamada, e o telemóvel ainda não disse como terminou.',
+      answered: '{{name}} ligou e a chamada foi atendida.',
+      missed: '{{name}} ligou, mas ninguém atendeu.',
+      blocked: '{{name}} tentou ligar, e o telemóvel impediu a chamada.',
+      quiet: '{{name}} tentou ligar nas horas de silêncio e recebeu a mensagem da família.',
+      repeatLimited: '{{name}} atingiu o limite de repetições e recebeu a mensagem da família.',
+      autoAnswered: '{{name}} ligou e a chamada foi atendida automaticamente.',
+    },
+  },
+  reasons: {
+    emergencyNumber: 'Os serviços de emergência passam sempre.',
+    blockedNumber: 'Um cuidador tinha bloqueado este número.',
+    emergencyCallback:
+      'Após uma emergência as chamadas passam, para o socorro poder ligar de volta.',
+    screeningSuspended: 'Um cuidador tinha deixado passar todas as chamadas.',
+    screeningExempt: 'Este contacto estava marcado para passar sempre.',
+    unknownCaller: 'Quem ligou não era um contacto, e os desconhecidos estavam bloqueados.',
+    quietHours: 'As chamadas de emergência nunca são retidas.',
+    repeatLimit: 'As chamadas voltam a passar após uma pausa.',
+  },
+  emergency: {
+    connect: '{{name}} ligou para os serviços de emergência, e a chamada seguiu de imediato.',
+    confirm: 'O telemóvel perguntou antes de ligar para a emergência, e {{name}} não cancelou.',
+    cancelled: '{{name}} cancelou a tempo. Os serviços de emergência não foram chamados.',
+    dialCaregivers:
+      'O telemóvel tentou primeiro os cuidadores. Se nenhum aceitar, liga para a emergência.',
+    takenByCaregiver: 'Um cuidador atendeu. Os serviços de emergência não foram chamados.',
+    dialSubscription: 'A chamada seguiu para o serviço de emergência subscrito.',
+  },
+  corrections: {
+    addContact: { title: 'Adicionar aos contactos', detail: 'Põe a foto no telemóvel de {{name}}' },
+    allowNumber: { title: 'Permitir sempre', detail: 'Deixa de ser bloqueado como desconhecido' },
+    exemptContact: {
+      title: 'Permitir sempre {{partnerName}}',
+      detail: 'Passa nas horas de silêncio e no limite de repetições',
+    },
+    blockNumber: { title: 'Bloquear este número', detail: 'As chamadas deixam de tocar' },
+    blockContact: { title: 'Bloquear {{partnerName}}', detail: 'As chamadas deixam de tocar' },
+    unblockNumber: { title: 'Desbloquear este número', detail: 'Sai da lista de bloqueados' },
+    unblockContact: {
+      title: 'Desbloquear {{partnerName}}',
+      detail: 'Volta a poder ligar a {{name}}',
+    },
+  },
+  saved: {
+    allowed: 'Permitiu {{partnerName}}',
+    blocked: 'Bloqueou {{partnerName}}',
+    unblocked: 'Desbloqueou {{partnerName}}',
+  },
+  correctionsUnavailable: 'As opções para este número não carregaram',
+  blockTitle: 'Bloquear {{partnerName}}?',
+  blockMessage:
+    'A foto sai do telemóvel de {{name}}, e esta pessoa deixa de poder ligar, mesmo por vídeo.',
+  blockConfirm: 'Bloquear',
+  openSetting: 'Abrir a definição',
+  openEmergency: 'Abrir as opções de emergência',
+  openSettingDetail: 'Mude o que acontece a chamadas como esta',
+};
