@@ -1,1 +1,36 @@
-export const alertChannels = {};
+export const alertChannels = {
+  title: 'How alerts reach you',
+  number: 'Your mobile number',
+  numberHint: 'For texts about emergencies and a low battery.',
+  emailSwitch: 'E-mail me every alert',
+  emailSwitchDetail: 'Emergencies are always e-mailed',
+  saved: 'Your changes are saved',
+  sendTest: 'Send a test alert',
+  testSent: 'A test alert is on its way',
+  statuses: {
+    ready: 'On',
+    off: 'Not available',
+    noAddress: 'Not set up',
+    noPermission: 'Off',
+    failing: 'Not working',
+  },
+  push: {
+    title: 'Notifications',
+    ready: 'Sent to this phone',
+    off: "Your Kinline service doesn't send notifications",
+    noAddress: "This phone can't receive them yet",
+    noPermission: 'Not allowed on this phone',
+    failing: "The last one couldn't be sent",
+  },
+  sms: {
+    title: 'Text messages',
+    ready: '{{number}}',
+    off: "Your Kinline service doesn't send texts",
+    noAddress: 'Add your number below',
+    failing: "The last text to {{number}} couldn't be sent",
+  },
+  email: {
+    title: 'E-mail',
+    failing: "The last e-mail to {{email}} couldn't be sent",
+  },
+};

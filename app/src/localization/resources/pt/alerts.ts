@@ -1,3 +1,56 @@
 import type * as en from '../en';
 
-export const alerts: typeof en.alerts = {};
+export const alerts: typeof en.alerts = {
+  activeSection: 'Precisa de atenção',
+  resolvedSection: 'Anteriores',
+  noActiveAlerts: 'Nada precisa da sua atenção',
+  emptyTitle: 'Sem alertas até agora',
+  emptyMessage:
+    'Avisamos de chamadas de emergência, bateria fraca e tudo o que precise da sua atenção.',
+  openChannels: 'Ver como recebe os alertas',
+  loadFailed: 'Não foi possível ver se há novos alertas',
+  markAllRead: 'Marcar como lidos',
+  unread: 'Por ler',
+  seeAll: 'Ver os {{alertCount}} alertas',
+  acknowledge: 'Eu trato disso',
+  acknowledgedBy: '{{name}} está a tratar disso',
+  acknowledgedBySelf: 'Ficou a seu cargo',
+  unknownCaregiver: 'Um cuidador',
+  escalatedTitle: 'Ainda ninguém respondeu',
+  escalatedMessage: 'O alerta foi reenviado a todos os cuidadores.',
+  resolve: 'Dar por resolvido',
+  resolveTitle: '{{name}} está em segurança?',
+  resolveMessage: 'O alerta de emergência é fechado para todos os cuidadores.',
+  resolveConfirm: 'Sim, fechar',
+  lastSeen: 'Última ligação {{time}}',
+  charging: 'A carregar',
+  notCharging: 'Não está a carregar',
+  noCallsHint: 'Talvez goste de ouvir a sua voz',
+  active: {
+    emergency: '{{name}} fez uma chamada de emergência',
+    geofenceExit: '{{name}} saiu dos locais seguros',
+    offline: 'O telemóvel de {{name}} está sem ligação',
+    lowBattery: 'A bateria de {{name}} está a {{percent}}%',
+    noCalls_one: '{{name}} não tem chamadas há {{count}} dia',
+    noCalls_other: '{{name}} não tem chamadas há {{count}} dias',
+  },
+  resolved: {
+    emergency: '{{name}} fez uma chamada de emergência',
+    geofenceExit: '{{name}} esteve fora dos locais seguros',
+    offline: 'O telemóvel de {{name}} esteve sem ligação',
+    lowBattery: 'A bateria de {{name}} esteve a {{percent}}%',
+    noCalls_one: '{{name}} esteve {{count}} dia sem chamadas',
+    noCalls_other: '{{name}} esteve {{count}} dias sem chamadas',
+  },
+  resolution: {
+    emergency: '{{time}} · Resolvido',
+    geofenceExit: 'Durou {{duration}}',
+    offline: 'Voltou após {{duration}}',
+    lowBattery: 'Já foi carregada',
+    noCalls: 'Resolvido',
+  },
+  channelNames: {
+    emergency: 'Chamadas de emergência',
+    alerts: 'Outros alertas',
+  },
+};

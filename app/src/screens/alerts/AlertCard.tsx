@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+
+import type { AccountSummary, AlertResponse } from '@/api/types';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useConfirmation } from '@/hooks/useConfirmation';
+import { useAcknowledgeAlert, useResolveAlert } from '@/queries/alerts';
+import { CallButton } from '@/screens/common/CallButton';
+import { useAccountId } from '@/stores/session';
+import { radius, spacing } from '@/styles/metrics';
+import { createThemedStyles } from '@/styles/theme';
+
+import { ALERT_APPEARANCES } from './alertAppearances';
+import { AlertRow, type AlertRowProps } from './AlertRow';
+
+/** An unresolved alert, with who is dealing with it and what the caregiver can do. */
+export function AlertCard({ hasCallButton, ...row }: AlertRowProps & { hasCallButton?: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const acknowledgeAlert = useAcknowledgeAlert();
+  const { alert, phone } = row;
+  const isUrgent = ALERT_APPEARANCES[alert.kind].tone === 'danger';
+  const isAcknowledged = alert.acknowledgedAt !== null;
+
+  return (
+    <Card style={[styles.card, isUrgent && styles.urgentCard]}>
+      <AlertRow {...row} />
+      {alert.escalatedAt !== null && !isAcknowledged && (
+        <Banner
+          tone="danger"
+          icon="campaign"
+          title={t('alerts.escalatedTitle')}
+          message={t('alerts.escalatedMessage')}
+        />
+      )}
+      <Row wrap gap="md">
+        {isAcknowledged ? (
+          <Acknowledgement account={alert.acknowledgedByAccount} />
+        ) : (
+          <Button
+            grow
+            variant={isUrgent ? 'filled' : 'outlined'}
+            label={t('alerts.acknowledge')}
+            requiresConnection
+            isLoading={acknowledgeAlert.isPending}
+            onPress={() => acknowledgeAlert.mutate(alert.id)}
+          />
+        )}
+        {isAcknowledged && alert.kind === 'emergency' && <ResolveButton alert={alert} />}
+        {hasCallButton && phone && <CallButton grow variant="outlined" phone={phone} />}
+      </Row>
+    </Card>
+  );
+}
+
+/** `account` is null once the caregiver who acknowledged has deleted their account. */
+function Acknowledgement({ account }: { account: AccountSummary | null }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOwnAccount = useAccountId() === account?.id;
+  const name = account?.displayName ?? t('alerts.unknownCaregiver');
+  return (
+    <Row gap="sm" aria-live="polite" style={styles.acknowledgement}>
+      {account && <Avatar name={name} photoUrl={account.photoUrl} size={28} />}
+      <Text variant="detailBold" color="primary">
+        {isOwnAccount ? t('alerts.acknowledgedBySelf') : t('alerts.acknowledgedBy', { name })}
+      </Text>
+    </Row>
+  );
+}
+
+function ResolveButton({ alert }: { alert: AlertResponse }) {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const resolveAlert = useResolveAlert();
+
+  async function confirmResolution() {
+    const isConfirmed = await requestConfirmation({
+      title: t('alerts.resolveTitle', { name: alert.seniorName }),
+      message: t('alerts.resolveMessage'),
+      confirmLabel: t('alerts.resolveConfirm'),
+      isDestructive: false,
+    });
+    if (isConfirmed) resolveAlert.mutate(alert.id);
+  }
+
+  return (
+    <Button
+      grow
+      label={t('alerts.resolve')}
+      requiresConnection
+      isLoading={resolveAlert.isPending}
+      onPress={() => void confirmResolution()}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingTop: spacing.xs, gap: spacing.sm },
+  urgentCard: { borderWidth: 1, borderColor: colors.danger },
+  acknowledgement: {
+    width: '100%',
+    padding: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.primaryTint,
+  },
+}));

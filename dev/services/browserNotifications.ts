@@ -1,3 +1,0 @@
-import type { Notifications } from '@/services/notifications';
-
-export const browserNotifications: Notifications = {};
