@@ -27,12 +27,15 @@ export function ActivityCard({ activity, period }: { activity: ActivityResponse;
             {activity.callCount > 0 ? totals : t('activity.noCalls')}
           </Text>
         </Column>
-        <Column>
-          <TrendBadge
-            difference={activity.callCount - activity.previousCallCount}
-            period={period}
-          />
-        </Column>
+        {/* A previous period without calls may predate the pairing, so it shows no trend. */}
+        {activity.previousCallCount > 0 && (
+          <Column>
+            <TrendBadge
+              difference={activity.callCount - activity.previousCallCount}
+              period={period}
+            />
+          </Column>
+        )}
       </Row>
       <CallChart days={activity.items} />
     </Card>

@@ -38,6 +38,13 @@ test.each([
   expect(await screen.findByText(expected)).toBeVisible();
 });
 
+test('no trend is shown after a period without calls', async () => {
+  await renderActivity({ previousCallCount: 0 });
+
+  await screen.findByText('14 calls');
+  expect(screen.queryByText(/this week/)).toBeNull();
+});
+
 test('night calls are counted', async () => {
   await renderActivity({ nightCallCount: 3 });
 

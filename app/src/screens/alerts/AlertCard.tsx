@@ -51,7 +51,13 @@ export function AlertCard({ hasCallButton, ...row }: AlertRowProps & { hasCallBu
           />
         )}
         {isAcknowledged && alert.kind === 'emergency' && <ResolveButton alert={alert} />}
-        {hasCallButton && phone && <CallButton grow variant="outlined" phone={phone} />}
+        {hasCallButton && phone && (
+          <CallButton
+            grow
+            variant={isUrgent && isAcknowledged ? 'filled' : 'outlined'}
+            phone={phone}
+          />
+        )}
       </Row>
     </Card>
   );
@@ -91,6 +97,7 @@ function ResolveButton({ alert }: { alert: AlertResponse }) {
   return (
     <Button
       grow
+      variant="outlined"
       label={t('alerts.resolve')}
       requiresConnection
       isLoading={resolveAlert.isPending}

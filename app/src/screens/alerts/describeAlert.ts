@@ -36,9 +36,8 @@ function describeActiveAlert(
   switch (alert.kind) {
     case 'emergency':
     case 'geofenceExit':
-      return { title, detail: timeAgo };
     case 'offline':
-      return { title, detail: i18n.t('alerts.lastSeen', { time: timeAgo }) };
+      return { title, detail: i18n.t(`alerts.occurredAt.${alert.kind}`, { time: timeAgo }) };
     case 'lowBattery': {
       const chargingState = i18n.t(phone?.charging ? 'alerts.charging' : 'alerts.notCharging');
       return { title, detail: joinDetails(timeAgo, phone && chargingState) };

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CallOutcome } from '@/api/types';
+import type { CallOutcome, CallResponse } from '@/api/types';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedSectionList } from '@/components/PagedSectionList';
@@ -26,9 +26,10 @@ export function CallHistoryScreen() {
   const subtitle = useTimeZoneNote(phone) ?? phone.seniorName;
   const today = toWallClock(useNow(60_000), phone.utcOffsetMin);
   const [outcome, setOutcome] = useState<CallOutcome | null>(null);
-  const [selectedCallId, setSelectedCallId] = useState<string | null>(null);
+  const [pressedCall, setPressedCall] = useState<CallResponse | null>(null);
   const callsQuery = useCalls(phone.id, outcome);
-  const selectedCall = callsQuery.data?.find((call) => call.id === selectedCallId);
+  // The list's copy is newer when a call ends while its sheet is open.
+  const selectedCall = callsQuery.data?.find(({ id }) => id === pressedCall?.id) ?? pressedCall;
 
   const emptyState = outcome ? (
     <EmptyState
@@ -56,12 +57,12 @@ export function CallHistoryScreen() {
         key={outcome}
         query={callsQuery}
         getSectionTitle={(call) => formatDay(parseWallClock(call.startedAt), today)}
-        renderRow={(call) => <CallRow call={call} onPress={() => setSelectedCallId(call.id)} />}
+        renderRow={(call) => <CallRow call={call} onPress={() => setPressedCall(call)} />}
         emptyState={emptyState}
       />
       {/* A modal would cover the screen that a pressed notification opens. */}
       {selectedCall && isFocused && (
-        <CallSheet call={selectedCall} onClose={() => setSelectedCallId(null)} />
+        <CallSheet call={selectedCall} onClose={() => setPressedCall(null)} />
       )}
     </ScreenFrame>
   );

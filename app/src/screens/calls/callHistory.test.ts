@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { CallResponse } from '@/api/types';
 import { navigationRef } from '@/navigation/navigationRef';
+import type { Dialogs } from '@/services/dialogs';
 import { createTestApp, pressButton } from '@test/createTestApp';
 import { buildCall, serveCalls } from '@test/resources/callHistory';
 import { buildContact, serveContacts } from '@test/resources/contacts';
@@ -92,7 +93,7 @@ test('allowing a contact sets screeningExempt', async () => {
 
 test('a contact is not blocked without confirmation', async () => {
   const { api, services } = await renderCallHistory([HELD_CONTACT_CALL]);
-  services.dialogs.requestConfirmation.mockResolvedValue(false);
+  jest.mocked<Dialogs>(services.dialogs).requestConfirmation.mockResolvedValue(false);
   await pressButton(/Leo/);
 
   await pressButton(/Block Leo/);

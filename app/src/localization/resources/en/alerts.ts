@@ -20,7 +20,11 @@ export const alerts = {
   resolveTitle: 'Is {{name}} safe?',
   resolveMessage: 'This closes the emergency alert for every caregiver.',
   resolveConfirm: 'Yes, close it',
-  lastSeen: 'Last seen {{time}}',
+  occurredAt: {
+    emergency: 'Started {{time}}',
+    geofenceExit: 'Noticed {{time}}',
+    offline: 'Last seen {{time}}',
+  },
   charging: 'Charging',
   notCharging: 'Not charging',
   noCallsHint: 'A call from you may be welcome',

@@ -4,7 +4,7 @@ export const alertChannels: typeof en.alertChannels = {
   title: 'Como recebe os alertas',
   number: 'O seu número de telemóvel',
   numberHint: 'Para SMS sobre emergências e bateria fraca.',
-  emailSwitch: 'Todos os alertas por e-mail',
+  emailSwitch: 'E-mail para todos os alertas',
   emailSwitchDetail: 'As emergências seguem sempre por e-mail',
   saved: 'As alterações foram guardadas',
   sendTest: 'Enviar um alerta de teste',

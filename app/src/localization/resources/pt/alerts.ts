@@ -22,7 +22,11 @@ export const alerts: typeof en.alerts = {
   resolveTitle: '{{name}} está em segurança?',
   resolveMessage: 'O alerta de emergência é fechado para todos os cuidadores.',
   resolveConfirm: 'Sim, fechar',
-  lastSeen: 'Última ligação {{time}}',
+  occurredAt: {
+    emergency: 'Começou {{time}}',
+    geofenceExit: 'Saída detetada {{time}}',
+    offline: 'Última ligação {{time}}',
+  },
   charging: 'A carregar',
   notCharging: 'Não está a carregar',
   noCallsHint: 'Talvez goste de ouvir a sua voz',
