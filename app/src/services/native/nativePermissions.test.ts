@@ -1,8 +1,10 @@
+import { getPermissionsAsync, type NotificationPermissionsStatus } from 'expo-notifications';
+
 import { nativePermissions } from './nativePermissions';
 
 function mockPermissionModule(subject: string) {
   return {
-    [`get${subject}PermissionsAsync`]: async () => ({ status: 'undetermined' }),
+    [`get${subject}PermissionsAsync`]: jest.fn(async () => ({ status: 'undetermined' })),
     [`request${subject}PermissionsAsync`]: async () => ({ status: 'granted' }),
   };
 }
@@ -20,4 +22,14 @@ describe.each(['camera', 'contacts', 'microphone', 'notifications'] as const)('%
   test('a request resolves with the answer to the prompt', async () => {
     expect(await nativePermissions.requestPermission(name)).toBe('granted');
   });
+});
+
+test.each([
+  [true, 'undetermined'],
+  [false, 'denied'],
+])('denied notifications with canAskAgain=%s are %s', async (canAskAgain, expectedStatus) => {
+  const response = { status: 'denied', canAskAgain } as NotificationPermissionsStatus;
+  jest.mocked(getPermissionsAsync).mockResolvedValueOnce(response);
+
+  expect(await nativePermissions.getStatus('notifications')).toBe(expectedStatus);
 });

@@ -1,4 +1,4 @@
-import type { PermissionResponse } from 'expo';
+import { PermissionStatus, type PermissionResponse } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import * as Contacts from 'expo-contacts';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
@@ -23,7 +23,12 @@ const METHODS: Record<PermissionName, PermissionMethods> = {
 };
 
 export const nativePermissions: Permissions = {
-  getStatus: async (name) => (await METHODS[name].get()).status,
+  async getStatus(name) {
+    const { status, canAskAgain } = await METHODS[name].get();
+    // Android 13 and later report notifications as denied before the first prompt.
+    const canPrompt = name === 'notifications' && status === PermissionStatus.DENIED && canAskAgain;
+    return canPrompt ? 'undetermined' : status;
+  },
   requestPermission: async (name) => (await METHODS[name].request()).status,
   openSystemSettings: () => Linking.openSettings(),
 };
