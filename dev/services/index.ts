@@ -3,6 +3,7 @@ import type { Services } from '@/services';
 
 import { API_URL } from '../apiUrl';
 import { browserAddressBook } from './browserAddressBook';
+import { browserAppearance } from './browserAppearance';
 import { browserAudio } from './browserAudio';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDialogs } from './browserDialogs';
@@ -18,6 +19,7 @@ export function createBrowserServices(): Services {
   return {
     addressBook: browserAddressBook,
     apiUrl: API_URL,
+    appearance: browserAppearance,
     audio: browserAudio,
     createSocketClient,
     DateTimePicker: BrowserDateTimePicker,

@@ -20,6 +20,7 @@ export function StartupGate({ children }: PropsWithChildren) {
   const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useAppLanguage();
+  useSystemThemeSync();
   useEffect(() => connectHttpClient(apiUrl), [apiUrl]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -41,6 +42,12 @@ function useStoredState(): boolean {
   }, [tokenStorage]);
 
   return isRestored;
+}
+
+function useSystemThemeSync(): void {
+  const { appearance } = useServices();
+  const theme = usePreferencesStore((state) => state.theme);
+  useEffect(() => appearance.applyTheme(theme), [appearance, theme]);
 }
 
 function useAppLanguage(): void {

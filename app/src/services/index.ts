@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import type { SocketClientFactory } from '@/api/socketClient';
 
 import type { AddressBook } from './addressBook';
+import type { Appearance } from './appearance';
 import type { Audio } from './audio';
 import type { DateTimePickerComponent } from './dateTimePicker';
 import type { Dialogs } from './dialogs';
@@ -20,6 +21,7 @@ export interface Services {
   createSocketClient: SocketClientFactory;
   DateTimePicker: DateTimePickerComponent;
   addressBook: AddressBook;
+  appearance: Appearance;
   audio: Audio;
   maps: Maps;
   notifications: Notifications;

@@ -22,6 +22,7 @@ export function createFakeServices(socket: FakeSocketServer) {
   return {
     addressBook: createFakeAddressBook(),
     apiUrl: 'https://api.test',
+    appearance: { applyTheme: jest.fn() },
     audio: createFakeAudio(),
     createSocketClient: socket.createClient,
     DateTimePicker: ({ title, value, onConfirm }) => (

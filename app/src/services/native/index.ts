@@ -2,6 +2,7 @@ import { createSocketClient } from '@/api/socketClient';
 import type { Services } from '@/services';
 
 import { nativeAddressBook } from './nativeAddressBook';
+import { nativeAppearance } from './nativeAppearance';
 import { nativeAudio } from './nativeAudio';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeDialogs } from './nativeDialogs';
@@ -22,6 +23,7 @@ export function createNativeServices(): Services {
     createSocketClient,
     DateTimePicker: NativeDateTimePicker,
     addressBook: nativeAddressBook,
+    appearance: nativeAppearance,
     audio: nativeAudio,
     maps: nativeMaps,
     notifications: nativeNotifications,
