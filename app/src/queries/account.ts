@@ -1,12 +1,22 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getAccount, updateAccount } from '@/api/generated/account';
-import type { AccountUpdateRequest } from '@/api/types';
+import { deleteAccount, getAccount, updateAccount } from '@/api/generated/account';
+import { changePassword } from '@/api/generated/auth';
+import { updateMember } from '@/api/generated/members';
+import { deletePhone } from '@/api/generated/pairing';
+import type { AccountUpdateRequest, PasswordChangeRequest } from '@/api/types';
 import { getLanguage } from '@/localization/locale';
 import { usePreferencesStore } from '@/stores/preferences';
+import { setSession } from '@/stores/session';
 
 import { queryKeys } from './keys';
+
+/** What happens to each phone of which the account is the last owner. */
+export interface AccountDeletionPlan {
+  transfers: { phoneId: string; newOwnerId: string }[];
+  removals: { phoneId: string }[];
+}
 
 const accountQuery = queryOptions({ queryKey: queryKeys.account, queryFn: () => getAccount() });
 
@@ -26,6 +36,33 @@ export function useUpdateAccount({ hasInlineErrors = false } = {}) {
     },
     scope: { id: 'account' },
     meta: { hasInlineErrors },
+  });
+}
+
+export function useChangePassword() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: PasswordChangeRequest) => changePassword(body),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: queryKeys.account }),
+    meta: { hasInlineErrors: true },
+  });
+}
+
+export function useDeleteAccount() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn({ transfers, removals }: AccountDeletionPlan) {
+      // Transfers can be undone, so they go first: if one fails, nothing has been deleted.
+      for (const { phoneId, newOwnerId } of transfers) {
+        await updateMember(phoneId, newOwnerId, { role: 'owner' });
+      }
+      for (const { phoneId } of removals) await deletePhone(phoneId);
+      await deleteAccount();
+    },
+    onSuccess: () => setSession(null),
+    // Some steps may have succeeded, so the next attempt is planned from fresh data.
+    onError: () => queryClient.invalidateQueries(),
+    meta: { hasInlineErrors: true },
   });
 }
 

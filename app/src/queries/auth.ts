@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import {
   logIn,
   logOut,
+  logOutEverywhere,
   refreshSession,
   registerAccount,
   requestCode,
@@ -59,6 +60,11 @@ export function useLogOut() {
     onSettled: () => setSession(null),
     meta: { hasInlineErrors: true },
   });
+}
+
+/** A failure keeps the session, since the account's other devices are still signed in. */
+export function useLogOutEverywhere() {
+  return useMutation({ mutationFn: () => logOutEverywhere(), onSuccess: () => setSession(null) });
 }
 
 /** Renews the token at launch and twice a day, so that a session in use never expires. */

@@ -1,9 +1,9 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { retrySync } from '@/api/generated/commands';
-import { pairPhone } from '@/api/generated/pairing';
+import { deletePhone, pairPhone, replaceDevice, updatePhone } from '@/api/generated/pairing';
 import { getPhoneSummary, listPhones } from '@/api/generated/phones';
-import type { PairRequest, PhoneResponse } from '@/api/types';
+import type { PairRequest, PhoneResponse, PhoneUpdateRequest } from '@/api/types';
 
 import { PHONE_SCOPE, queryKeys } from './keys';
 import { removePhoneFromCache, storePhone } from './phoneCache';
@@ -37,6 +37,36 @@ export function usePairPhone() {
     mutationFn: (body: PairRequest) => pairPhone(body),
     onSuccess: (phone) => storePhone(queryClient, phone),
     meta: { hasInlineErrors: true },
+  });
+}
+
+export function useUpdatePhone(phoneId: string, { hasInlineErrors = false } = {}) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: PhoneUpdateRequest) => updatePhone(phoneId, body),
+    onSuccess(phone) {
+      storePhone(queryClient, phone);
+      // The phone's other resources hold times and numbers formatted for its zone and region.
+      void queryClient.invalidateQueries({ queryKey: [PHONE_SCOPE, phoneId] });
+    },
+    meta: { hasInlineErrors },
+  });
+}
+
+export function useReplaceDevice(phoneId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (code: string) => replaceDevice(phoneId, { code }),
+    onSuccess: (phone) => storePhone(queryClient, phone),
+    meta: { hasInlineErrors: true },
+  });
+}
+
+export function useDeletePhone(phoneId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deletePhone(phoneId),
+    onSuccess: () => removePhoneFromCache(queryClient, phoneId),
   });
 }
 

@@ -25,7 +25,10 @@ export function serveAccount(api: InMemoryApiServer, account: AccountResponse): 
   api.handleRoute<AccountResponse, AccountUpdateRequest>('PUT /account', ({ body }) =>
     Object.assign(account, body),
   );
+  api.handleRoute('DELETE /account', () => undefined);
+  api.handleRoute('PUT /account/password', () => undefined);
   api.handleRoute('POST /auth/code', () => undefined);
+  api.handleRoute('POST /auth/logout-all', () => undefined);
   api.handleRoute('POST /auth/logout', () => undefined);
   for (const action of ['login', 'register', 'password-reset', 'refresh']) {
     api.handleRoute<SessionResponse>(`POST /auth/${action}`, () => ({

@@ -3,11 +3,47 @@ import type {
   PhoneListResponse,
   PhoneResponse,
   PhoneSummaryResponse,
+  PhoneUpdateRequest,
+  TimeZoneListResponse,
+  TimeZoneOption,
 } from '@/api/types';
+import { isCaregiverPhone } from '@/queries/phoneCache';
 
 import type { InMemoryApiServer } from '../InMemoryApiServer';
+import { saveVersionedItem } from './versions';
 
 export const PHONE_ID = 'phone-rose';
+
+export const TIME_ZONE_OPTIONS: TimeZoneOption[] = [
+  {
+    timeZone: 'America/Chicago',
+    regionCode: 'US',
+    city: 'Chicago',
+    country: 'United States',
+    utcOffsetMin: -360,
+  },
+  {
+    timeZone: 'Europe/Lisbon',
+    regionCode: 'PT',
+    city: 'Lisbon',
+    country: 'Portugal',
+    utcOffsetMin: 0,
+  },
+  {
+    timeZone: 'America/New_York',
+    regionCode: 'US',
+    city: 'New York',
+    country: 'United States',
+    utcOffsetMin: -300,
+  },
+  {
+    timeZone: 'America/Sao_Paulo',
+    regionCode: 'BR',
+    city: 'São Paulo',
+    country: 'Brazil',
+    utcOffsetMin: -180,
+  },
+];
 
 export function buildPhone(overrides: Partial<CaregiverPhone> = {}): CaregiverPhone {
   const now = new Date();
@@ -66,6 +102,14 @@ export function servePhones(
   summary = buildSummary(),
 ): void {
   api.handleRoute<PhoneListResponse>('GET /phones', () => ({ items: phones }));
+  api.handleRoute<PhoneResponse, PhoneUpdateRequest>('PUT /phones/:phoneId', ({ params, body }) => {
+    const phone = phones.filter(isCaregiverPhone).find(({ id }) => id === params.phoneId);
+    return saveVersionedItem(phone, body);
+  });
+  api.handleRoute('DELETE /phones/:phoneId', ({ params }) => {
+    phones = phones.filter(({ id }) => id !== params.phoneId);
+  });
+  api.handleRoute<TimeZoneListResponse>('GET /time-zones', () => ({ items: TIME_ZONE_OPTIONS }));
   api.handleRoute('GET /phones/:phoneId/summary', () => summary);
   api.handleRoute('POST /phones/:phoneId/sync-retry', () => undefined);
 }

@@ -28,7 +28,9 @@ export function createFakeServices(socket: FakeSocketServer) {
     DateTimePicker: ({ title, value, onConfirm }) => (
       <TextInput aria-label={title} value={value} onChangeText={onConfirm} />
     ),
-    dialogs: { requestConfirmation: jest.fn(async (_options: ConfirmationOptions) => true) },
+    dialogs: {
+      requestConfirmation: jest.fn(async (_options: ConfirmationOptions): Promise<boolean> => true),
+    },
     files: { createUploadPart: async () => new Blob() },
     maps: createFakeMaps(),
     notifications: createFakeNotifications(),

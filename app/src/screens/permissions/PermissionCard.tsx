@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -10,6 +11,7 @@ import { Text } from '@/components/Text';
 import { usePermission } from '@/queries/permissions';
 import { PermissionBanner } from '@/screens/common/PermissionBanner';
 import type { PermissionName, PermissionStatus } from '@/services/permissions';
+import { spacing } from '@/styles/metrics';
 
 const ICONS: Record<PermissionName, IconName> = {
   notifications: 'notifications-active',
@@ -21,6 +23,15 @@ const ICONS: Record<PermissionName, IconName> = {
 export function PermissionCard({ name }: { name: PermissionName }) {
   const { t } = useTranslation();
   const { status, requestPermission } = usePermission(name);
+  const isEssential = name === 'notifications';
+  const allowButton = status === 'undetermined' && (
+    <Button
+      variant={isEssential ? 'filled' : 'text'}
+      label={t(`permissions.${name}.allow`)}
+      onPress={() => void requestPermission()}
+    />
+  );
+
   return (
     <Card>
       <Row gap="md" align="flex-start">
@@ -35,15 +46,10 @@ export function PermissionCard({ name }: { name: PermissionName }) {
           <Text variant="detail" color="textMuted">
             {t(`permissions.${name}.reason`)}
           </Text>
+          {!isEssential && allowButton && <Row style={styles.textButton}>{allowButton}</Row>}
         </Column>
       </Row>
-      {status === 'undetermined' && (
-        <Button
-          variant={name === 'notifications' ? 'filled' : 'outlined'}
-          label={t(`permissions.${name}.allow`)}
-          onPress={() => void requestPermission()}
-        />
-      )}
+      {isEssential && allowButton}
       <PermissionBanner name={name} />
     </Card>
   );
@@ -57,3 +63,8 @@ function StatusBadge({ name, status }: { name: PermissionName; status?: Permissi
   if (name === 'contacts') return <Badge tone="neutral" label={t('permissions.optional')} />;
   return null;
 }
+
+const styles = StyleSheet.create({
+  // Offsets the button's own padding, so that its label aligns with the text above.
+  textButton: { marginLeft: -spacing.xs, marginTop: -spacing.xs, marginBottom: -spacing.md },
+});

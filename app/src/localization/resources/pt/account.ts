@@ -1,3 +1,91 @@
 import type * as en from '../en';
 
-export const account: typeof en.account = {};
+export const account: typeof en.account = {
+  preferences: 'Preferências',
+  security: 'Segurança',
+  alertChannels: 'Como recebe os alertas',
+  alertChannelsDetail: 'Notificações, SMS e e-mail',
+  profile: {
+    title: 'Editar perfil',
+    nameHint: 'Os outros cuidadores veem o seu nome e a sua foto.',
+    emailDetail: 'Inicia sessão e recebe convites com este endereço',
+  },
+  theme: {
+    title: 'Tema',
+    system: 'Como neste telemóvel',
+    light: 'Claro',
+    dark: 'Escuro',
+  },
+  language: {
+    title: 'Idioma',
+    system: 'Como neste telemóvel',
+    en: 'English',
+    pt: 'Português',
+  },
+  password: {
+    change: 'Alterar palavra-passe',
+    set: 'Definir palavra-passe',
+    current: 'Palavra-passe atual',
+    currentHint: 'Esqueceu-se? Pode repô-la no ecrã de início de sessão.',
+    otherDevicesTitle: 'A sessão termina nos outros dispositivos',
+    otherDevicesMessage: 'Volte a iniciar sessão neles para receber notificações.',
+    submit: 'Guardar palavra-passe',
+    saved: 'Palavra-passe guardada',
+  },
+  signOut: {
+    title: 'Terminar sessão',
+    confirmTitle: 'Terminar sessão?',
+    confirmMessage:
+      'Este telemóvel não mostra notificações, nem de emergência, até voltar a iniciar sessão.',
+  },
+  signOutEverywhere: {
+    title: 'Terminar todas as sessões',
+    detail: 'Se perdeu um telemóvel ou tablet',
+    confirmTitle: 'Terminar todas as sessões?',
+    confirmMessage:
+      'Nenhum dos seus dispositivos, incluindo este, mostra notificações, nem de emergência, até voltar a iniciar sessão.',
+  },
+  deletion: {
+    title: 'Eliminar conta',
+    profileTitle: 'O seu perfil é eliminado',
+    profileDetail: 'Todas as sessões terminam e não é possível recuperá-lo.',
+    alertsTitle: 'Deixa de receber alertas',
+    alertsDetail: 'Perde o acesso a todos os telemóveis de que cuida ou para que liga.',
+    lastOwner_one: 'Um telemóvel não tem outro responsável',
+    lastOwner_other: '{{count}} telemóveis não têm outro responsável',
+    choose_one: 'Primeiro, escolha o que lhe acontece.',
+    choose_other: 'Primeiro, escolha o que acontece a cada um.',
+    transfer: 'Tornar {{name}} responsável',
+    transferDetail: 'Tudo continua a funcionar',
+    invite: 'Convidar quem fique responsável',
+    inviteDetail: 'Volte aqui depois de a pessoa aceitar',
+    removalDetail: 'Ninguém recebe os seus alertas',
+    submit: 'Eliminar a minha conta',
+    failed: 'A sua conta não foi eliminada',
+    confirmTitle: 'Eliminar a sua conta?',
+    transferSummary: '{{newOwnerName}} fica responsável pelo telemóvel de {{seniorName}}.',
+    removalSummary:
+      'O telemóvel de {{seniorName}} é removido, com os contactos e o histórico. Ninguém recebe os seus alertas de emergência.',
+    confirmMessage: 'Deixa de receber alertas. Não é possível desfazer.',
+  },
+  about: {
+    title: 'Sobre o Kinline',
+    appName: 'Kinline',
+    version: 'Versão {{version}}',
+    disclaimerTitle: 'O Kinline não é um serviço de emergência',
+    disclaimerMessage:
+      'Os alertas precisam de bateria e de rede, e podem atrasar-se. Se alguém estiver em perigo, ligue para o número de emergência.',
+    credits: 'Licenças e créditos',
+    libraries: 'Bibliotecas de código aberto',
+    linkFailed: 'A página não abriu. O endereço é {{url}}',
+    usage: {
+      streets: 'Mapas de ruas',
+      towns: 'Nomes de localidades, modificados',
+      worldMap: 'Mapa do mundo · Domínio público',
+      mapFont: 'Letra dos mapas',
+      appFont: 'Letra da aplicação',
+      icons: 'Ícones da Google',
+      portraits: 'Retratos de Pablo Stanley',
+    },
+  },
+};
