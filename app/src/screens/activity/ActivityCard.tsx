@@ -37,7 +37,7 @@ export function ActivityCard({ activity, period }: { activity: ActivityResponse;
           </Column>
         )}
       </Row>
-      <CallChart days={activity.items} />
+      {activity.callCount > 0 && <CallChart days={activity.items} />}
     </Card>
   );
 }
