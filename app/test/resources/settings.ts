@@ -4,6 +4,8 @@ import type { InMemoryApiServer } from '../InMemoryApiServer';
 import { PHONE_ID } from './phones';
 import { saveVersionedItem } from './versions';
 
+export const SUSPENSION_DEADLINE = '2099-01-01T17:41:00-05:00';
+
 export function buildSettings(overrides: Partial<SettingsResponse> = {}): SettingsResponse {
   return {
     phoneId: PHONE_ID,
@@ -46,5 +48,11 @@ export function serveSettings(api: InMemoryApiServer, settings: SettingsResponse
   api.handleRoute<SettingsResponse, SettingsUpdateRequest>(
     'PUT /phones/:phoneId/settings',
     ({ body }) => saveVersionedItem(settings, body),
+  );
+  api.handleRoute('PUT /phones/:phoneId/screening-suspension', () =>
+    Object.assign(settings, { screeningSuspendedUntil: SUSPENSION_DEADLINE }),
+  );
+  api.handleRoute('DELETE /phones/:phoneId/screening-suspension', () =>
+    Object.assign(settings, { screeningSuspendedUntil: null }),
   );
 }

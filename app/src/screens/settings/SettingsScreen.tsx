@@ -64,7 +64,12 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>) {
       <ScrollView {...scrollProps} ref={scrollViewRef} keyboardDismissMode="on-drag">
         <QueryView query={settingsQuery}>
           {(settings) => (
-            <View ref={contentRef} collapsable={false} style={styles.content}>
+            <View
+              ref={contentRef}
+              testID="setting-groups"
+              collapsable={false}
+              style={styles.content}
+            >
               {groups.map((group) => (
                 <SettingGroupCard
                   key={group.id}
