@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { SettingsResponse } from '@/api/types';
 import { hasErrorCode } from '@/api/errors';
+import type { SettingsResponse } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';

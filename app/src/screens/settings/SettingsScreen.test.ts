@@ -11,8 +11,6 @@ import {
 import { buildPhone, PHONE_ID, servePhones } from '@test/resources/phones';
 import { buildSettings, serveSettings, SUSPENSION_DEADLINE } from '@test/resources/settings';
 
-const UPDATE_ROUTE = 'PUT /phones/:phoneId/settings';
-
 async function renderSettings(
   overrides: Partial<SettingsResponse> = {},
   emergencyConfig = buildEmergencyConfig(),
@@ -117,6 +115,17 @@ describe('sheets', () => {
     await pressButton('Save');
 
     await waitFor(() => expect(settings).toMatchObject({ ringVolume: 8, darkMode: true }));
+  });
+
+  test('the repeat limit and its window are saved together', async () => {
+    const { settings } = await renderSettings({ repeatLimit: 3 });
+    await pressButton(/Repeat-call limit/);
+
+    await pressButton('Decrease: Calls allowed');
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: '1 hour' })));
+    await pressButton('Save');
+
+    await waitFor(() => expect(settings).toMatchObject({ repeatLimit: 2, repeatWindowMin: 60 }));
   });
 
   test('declining to discard keeps the unsaved value', async () => {

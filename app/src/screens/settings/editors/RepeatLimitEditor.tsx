@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@/components/Chip';
 import { ListGroup, SectionTitle } from '@/components/ListGroup';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { StepperRow } from '@/components/StepperRow';
 import { SwitchRow } from '@/components/Switch';
 import { useCurrentPhone } from '@/providers/PhoneScope';
@@ -47,12 +47,17 @@ export function RepeatLimitEditor({ draft, onChange }: SettingEditorProps) {
         <>
           <Column>
             <SectionTitle title={t('settings.labels.repeatWindowMin')} />
-            <SegmentedControl
-              accessibilityLabel={t('settings.labels.repeatWindowMin')}
-              options={windowOptions.map((value) => ({ value, label: formatDuration(value * 60) }))}
-              value={draft.repeatWindowMin}
-              onChange={(repeatWindowMin) => onChange({ repeatWindowMin })}
-            />
+            <Row role="radiogroup" aria-label={t('settings.labels.repeatWindowMin')} gap="sm" wrap>
+              {windowOptions.map((repeatWindowMin) => (
+                <Chip
+                  key={repeatWindowMin}
+                  label={formatDuration(repeatWindowMin * 60)}
+                  accessibilityLabel={formatMinutes(repeatWindowMin)}
+                  isSelected={repeatWindowMin === draft.repeatWindowMin}
+                  onPress={() => onChange({ repeatWindowMin })}
+                />
+              ))}
+            </Row>
           </Column>
           <ListGroup>
             <SwitchRow
