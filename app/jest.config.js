@@ -27,6 +27,7 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
+      '\\.(pmtiles|pbf)$': '<rootDir>/test/services/fakeMapFile.ts',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',

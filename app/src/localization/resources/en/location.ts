@@ -1,1 +1,80 @@
-export const location = {};
+export const location = {
+  back: 'Go back',
+  stale: 'Stale',
+  lastLocation: 'Last location',
+  headline: '{{name}} is {{position}}',
+  headlineStale: '{{name}} was {{position}}',
+  position: {
+    here: 'here',
+    inside: 'at {{name}}',
+    insideHome: 'at home',
+    outside: '{{distance}} from {{name}}',
+    outsideHome: '{{distance}} from home',
+  },
+  accuracy: 'within {{distance}}',
+  units: {
+    m: '{{value}} m',
+    km: '{{value}} km',
+    ft: '{{value}} ft',
+    yd: '{{value}} yd',
+    mi: '{{value}} mi',
+  },
+  noGeofences: 'Get an alert when the phone leaves home',
+  noFix: {
+    title: 'No location yet',
+    detail: 'Ask the phone where it is',
+    message:
+      "{{name}}'s phone hasn't said where it is. Request an update, or check that location is turned on there.",
+  },
+  map: {
+    label: 'Map',
+    recenter: 'Recentre the map',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    unavailable: "The map can't be shown right now",
+    noCoverage: "Streets aren't available for this area.",
+    unreachable: "Streets will appear when you're back online.",
+    attribution: {
+      streets: '© OpenStreetMap contributors',
+      world: '© GeoNames (CC BY 4.0), modified',
+    },
+  },
+  locate: {
+    send: 'Request update',
+    pending: 'Asking the phone…',
+    slow: {
+      title: 'Waiting for an answer',
+      message: 'This can take up to 5 minutes. You can leave this screen.',
+    },
+    failed: {
+      title: "The phone didn't send its location",
+      message: 'It may be off or out of signal. You can ask again.',
+    },
+    noNewerFix: {
+      title: 'No newer location',
+      message: "The phone answered, but can't tell where it is. This often happens indoors.",
+    },
+    updated: { title: 'Location updated' },
+  },
+  share: {
+    title: 'Share or open location',
+    open: 'Open in your map app',
+    openDetail: 'That app will see this location',
+    openFailed: 'No map app could be opened',
+    send: 'Send the coordinates',
+    sendFailed: "The location couldn't be shared",
+    message: "{{name}}'s last location: {{coordinates}} ({{details}})",
+  },
+  playSound: {
+    title: 'Ring the phone',
+    detail: "Helps to find it when it's lost",
+    confirmTitle: "Ring {{name}}'s phone?",
+    confirmMessage: 'It will sound at full volume, which may startle {{name}}.',
+    confirm: 'Ring now',
+    pending: 'Waiting for the phone…',
+    applied: 'Started ringing',
+    appliedDetail: 'Asked {{time}}',
+    failed: "Didn't ring",
+    failedDetail: 'It may be off or out of signal. Tap to try again.',
+  },
+};

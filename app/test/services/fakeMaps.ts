@@ -1,5 +1,0 @@
-import type { Maps } from '@/services/maps';
-
-export function createFakeMaps() {
-  return {} satisfies Maps;
-}

@@ -1,3 +1,0 @@
-import type { Maps } from '@/services/maps';
-
-export const browserMaps: Maps = {};
