@@ -1,1 +1,27 @@
-export const geofences = {};
+export const geofences = {
+  title: 'Safe places',
+  explanation:
+    "You get an alert when {{name}}'s phone is outside all of these places. It reports its location from time to time, so the alert can come a while after leaving.",
+  emptyTitle: 'No safe places yet',
+  emptyMessage: 'Add home and other familiar places, and get an alert when {{name}} leaves them.',
+  add: 'Add safe place',
+  new: 'New safe place',
+  edit: 'Edit safe place',
+  save: 'Save safe place',
+  name: 'Name',
+  nameHint: 'For example, Home or Day centre',
+  chooseHint: 'Tap the map where this place is.',
+  moveHint: 'Tap the map to move the circle.',
+  showWorld: 'Show a wider area',
+  showStreets: 'Show streets',
+  radius: 'Distance from centre',
+  radiusDetail: 'Up to {{distance}} from its centre',
+  useFix: "Use the phone's location",
+  coordinates: 'Coordinates',
+  coordinatesHint: 'You can also paste them from a map app',
+  centerInvalid: 'Tap the map, or enter coordinates like 38.7223, -9.1393',
+  delete: 'Delete safe place',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage:
+    "It will stop counting as a safe place. With no safe places left, you won't be told when {{name}} goes out.",
+};
