@@ -53,9 +53,10 @@ test('neither map sends a request to another host', async ({ owner, phone, openA
 });
 
 test('a fix turns stale while the screen is open', async ({ owner, phone, openApp }) => {
-  await backdateDevice(phone.device, 25);
   const page = await openApp(owner);
+  await backdateDevice(phone.device, 25);
   await page.clock.install();
+  await page.reload();
   await openDashboard(page, 'Map');
   await expect(getVisibleText(page, 'Rose is here')).toBeVisible();
 
