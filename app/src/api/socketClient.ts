@@ -69,6 +69,16 @@ export const createSocketClient: SocketClientFactory = (options) => {
       socket.on<string>(name, listener);
       return () => void socket.off<string>(name, listener);
     },
-    send: (name, payload) => socket.timeout(ACK_TIMEOUT_MS).emitWithAck<string>(name, payload),
+    async send(name, payload) {
+      const connectionId = socket.id;
+      try {
+        const acknowledgement = socket.timeout(ACK_TIMEOUT_MS).emitWithAck<string>(name, payload);
+        return (await acknowledgement) as ErrorResponse | undefined;
+      } catch (error) {
+        // After a network change, the ping timeout finds a dead connection too late to save a call.
+        if (socket.connected && socket.id === connectionId) socket.disconnect().connect();
+        throw error;
+      }
+    },
   };
 };

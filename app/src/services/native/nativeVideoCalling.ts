@@ -1,3 +1,0 @@
-import type { VideoCalling } from '../videoCalling';
-
-export const nativeVideoCalling: VideoCalling = {};

@@ -1,5 +1,0 @@
-import type { VideoCalling } from '@/services/videoCalling';
-
-export function createFakeVideoCalling() {
-  return {} satisfies VideoCalling;
-}

@@ -1,3 +1,0 @@
-import type { VideoCalling } from '@/services/videoCalling';
-
-export const browserVideoCalling: VideoCalling = {};
