@@ -35,6 +35,15 @@ def test_command_moves_from_queued_to_delivered_to_applied(owner_client, phone, 
     assert statuses == ["queued", "delivered", "applied"]
 
 
+def test_list_commands_filters_by_kind(owner_client, phone):
+    locate_command = post_command(owner_client, phone, "locate").json
+    post_command(owner_client, phone, "playSound")
+
+    response = owner_client.get(f"{phone.path}/commands?kind=locate")
+
+    assert response.json["items"] == [locate_command]
+
+
 def test_delivered_command_is_offered_again(device_client, command):
     device_client.get("/device/commands")
 

@@ -10,12 +10,12 @@ from kinline.modules.commands.schemas import (
     CommandListResponse,
     CommandRequest,
     CommandResponse,
+    CommandsQuery,
     HeartbeatResponse,
 )
 from kinline.modules.devices.auth import device_auth, get_current_device, get_device_phone
 from kinline.modules.phones.authorization import PhoneAccess, require_role
 from kinline.modules.phones.models import CAREGIVER_ROLES
-from kinline.pagination import PageQuery
 from kinline.rate_limits import limiter
 
 blueprint = APIBlueprint("commands", __name__)
@@ -24,10 +24,10 @@ blueprint = APIBlueprint("commands", __name__)
 @blueprint.get("/phones/<uuid:phone_id>/commands")
 @blueprint.auth_required(account_auth)
 @require_role(CAREGIVER_ROLES)
-@blueprint.input(PageQuery, location="query", arg_name="query")
+@blueprint.input(CommandsQuery, location="query", arg_name="query")
 @blueprint.output(CommandListResponse)
-def list_commands(access: PhoneAccess, query: PageQuery) -> CommandListResponse:
-    return service.list_commands(access.phone, query.cursor)
+def list_commands(access: PhoneAccess, query: CommandsQuery) -> CommandListResponse:
+    return service.list_commands(access.phone, query)
 
 
 @blueprint.post("/phones/<uuid:phone_id>/commands")

@@ -3,8 +3,13 @@ from typing import Literal
 from uuid import UUID
 
 from kinline.modules.commands.models import CommandKind, CommandStatus
+from kinline.pagination import PageQuery
 from kinline.realtime import ServerEvent
 from kinline.schemas import Schema
+
+
+class CommandsQuery(PageQuery):
+    kind: CommandKind | None = None
 
 
 class CommandRequest(Schema):

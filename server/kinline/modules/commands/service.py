@@ -6,7 +6,12 @@ from kinline.db import db
 from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import record_audit_event
 from kinline.modules.commands.models import SYNC_KINDS, Command, CommandKind, SyncState, SyncStatus
-from kinline.modules.commands.schemas import CommandEvent, CommandListResponse, CommandResponse
+from kinline.modules.commands.schemas import (
+    CommandEvent,
+    CommandListResponse,
+    CommandResponse,
+    CommandsQuery,
+)
 from kinline.modules.phones.authorization import PhoneAccess
 from kinline.modules.phones.events import publish_to_caregivers, publish_to_device
 from kinline.modules.phones.models import ManagedPhone
@@ -48,9 +53,11 @@ def create_command(access: PhoneAccess, kind: CommandKind) -> CommandResponse:
     return CommandResponse.from_row(_queue_command(access.phone, kind, None))
 
 
-def list_commands(phone: ManagedPhone, cursor: str | None) -> CommandListResponse:
+def list_commands(phone: ManagedPhone, query: CommandsQuery) -> CommandListResponse:
     statement = select(Command).where(Command.phone_id == phone.id)
-    page = fetch_page(statement, Command.created_at, Command.id, cursor)
+    if query.kind:
+        statement = statement.where(Command.kind == query.kind)
+    page = fetch_page(statement, Command.created_at, Command.id, query.cursor)
     return CommandListResponse(
         items=[CommandResponse.from_row(command) for command in page.rows],
         next_cursor=page.next_cursor,
