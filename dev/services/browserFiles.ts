@@ -1,3 +1,6 @@
 import type { Files } from '@/services/files';
 
-export const browserFiles: Files = { createUploadPart: async (uri) => (await fetch(uri)).blob() };
+export const browserFiles: Files = {
+  createUploadPart: async (uri) => (await fetch(uri)).blob(),
+  readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+};

@@ -4,6 +4,7 @@ import {
   createContact,
   deleteContact,
   listContacts,
+  reorderContacts,
   updateContact,
 } from '@/api/generated/contacts';
 import type { ContactCreateRequest } from '@/api/types';
@@ -30,6 +31,16 @@ export function useSaveContact(phoneId: string, { hasInlineErrors = false } = {}
         : updateContact(phoneId, contact.id, { ...contact, version }),
     onSuccess: () => refetchPhoneResources(queryClient, phoneId, ['contacts']),
     meta: { hasInlineErrors },
+  });
+}
+
+export function useReorderContacts(phoneId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    // Mutations of one scope run in sequence, so the last move is the one that stays.
+    scope: { id: `contactOrder:${phoneId}` },
+    mutationFn: (contactIds: string[]) => reorderContacts(phoneId, { contactIds }),
+    onSuccess: () => refetchPhoneResources(queryClient, phoneId, ['contacts']),
   });
 }
 

@@ -1,12 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getErrorResponse } from '@/api/errors';
 import {
   createReminder,
   deleteReminder,
   listReminders,
   updateReminder,
 } from '@/api/generated/reminders';
-import type { ReminderCreateRequest } from '@/api/types';
+import type { ReminderCreateRequest, ReminderResponse } from '@/api/types';
 
 import { queryKeys } from './keys';
 import { refetchPhoneResources } from './phoneCache';
@@ -30,6 +31,27 @@ export function useSaveReminder(phoneId: string) {
         : updateReminder(phoneId, reminder.id, { ...reminder, version }),
     onSuccess: () => refetchPhoneResources(queryClient, phoneId, ['reminders']),
     meta: { hasInlineErrors: true },
+  });
+}
+
+/** Switching on a one-off reminder whose time has passed moves it to its next occurrence. */
+export function useSetReminderActive(
+  reminder: ReminderResponse,
+  onRescheduled: (date: string) => void,
+) {
+  const queryClient = useQueryClient();
+  const { phoneId, id } = reminder;
+  return useMutation({
+    async mutationFn(active: boolean) {
+      try {
+        await updateReminder(phoneId, id, { ...reminder, active });
+      } catch (error) {
+        if (getErrorResponse(error)?.fields?.date !== 'dateInPast') throw error;
+        const { date } = await updateReminder(phoneId, id, { ...reminder, active, date: null });
+        if (date) onRescheduled(date);
+      }
+    },
+    onSuccess: () => refetchPhoneResources(queryClient, phoneId, ['reminders']),
   });
 }
 

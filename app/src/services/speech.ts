@@ -1,1 +1,9 @@
-export type Speech = object;
+import type { PlaybackListener, StopPlayback } from './audio';
+
+export interface Speech {
+  speakText(
+    text: string,
+    languageTag: string,
+    listener: Pick<PlaybackListener, 'onEnd' | 'onError'>,
+  ): StopPlayback;
+}

@@ -1,6 +1,7 @@
 import type {
   ContactCreateRequest,
   ContactListResponse,
+  ContactOrderRequest,
   ContactResponse,
   ContactUpdateRequest,
 } from '@/api/types';
@@ -30,11 +31,21 @@ export function buildContact(overrides: Partial<ContactResponse> = {}): ContactR
 }
 
 export function serveContacts(api: InMemoryApiServer, contacts: ContactResponse[]): void {
-  api.handleRoute<ContactListResponse>('GET /phones/:phoneId/contacts', () => ({
+  const listContacts = (): ContactListResponse => ({
     items: contacts,
     maxCount: 24,
     syncStatus: contacts.at(-1)?.syncStatus ?? 'applied',
-  }));
+  });
+  api.handleRoute('GET /phones/:phoneId/contacts', listContacts);
+  api.handleRoute<ContactListResponse, ContactOrderRequest>(
+    'PUT /phones/:phoneId/contact-order',
+    ({ body: { contactIds } }) => {
+      contacts.sort(
+        (first, second) => contactIds.indexOf(first.id) - contactIds.indexOf(second.id),
+      );
+      return listContacts();
+    },
+  );
   api.handleRoute<ContactResponse, ContactCreateRequest>(
     'POST /phones/:phoneId/contacts',
     ({ body }) => {

@@ -1,5 +1,12 @@
-import type { AddressBook } from '@/services/addressBook';
+import type { AddressBook, AddressBookEntry } from '@/services/addressBook';
 
 export function createFakeAddressBook() {
-  return {} satisfies AddressBook;
+  return {
+    listEntries: jest.fn(async (): Promise<AddressBookEntry[]> => []),
+    getPhotoUri: jest.fn(async (_entryId: string): Promise<string | null> => null),
+  } satisfies AddressBook;
+}
+
+export function buildAddressBookEntry(name: string, ...numbers: string[]): AddressBookEntry {
+  return { id: `entry-${name}`, name, numbers: numbers.map((number) => ({ number, label: null })) };
 }

@@ -1,5 +1,7 @@
 import type { Speech } from '@/services/speech';
 
 export function createFakeSpeech() {
-  return {} satisfies Speech;
+  return {
+    speakText: jest.fn((..._args: Parameters<Speech['speakText']>) => jest.fn()),
+  } satisfies Speech;
 }

@@ -31,7 +31,7 @@ export function createFakeServices(socket: FakeSocketServer) {
     dialogs: {
       requestConfirmation: jest.fn(async (_options: ConfirmationOptions): Promise<boolean> => true),
     },
-    files: { createUploadPart: async () => new Blob() },
+    files: { createUploadPart: async () => new Blob(), readBytes: async () => new Uint8Array() },
     maps: createFakeMaps(),
     notifications: createFakeNotifications(),
     permissions: {

@@ -17,6 +17,8 @@ interface FormScreenProps<Values extends FieldValues>
   extends Omit<ScreenFrameProps, 'footer'>, PropsWithChildren {
   form: ApiForm<Values>;
   submitLabel: string;
+  /** Set while input is still being captured: the form cannot be saved, and asks before closing. */
+  isBusy?: boolean;
   /** Closes the form without saving or asking, for example once its item is deleted. */
   isObsolete?: boolean;
   /** Called once the form is saved or obsolete. By default it goes back. */
@@ -27,6 +29,7 @@ interface FormScreenProps<Values extends FieldValues>
 export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel,
+  isBusy = false,
   isObsolete = false,
   onFinished,
   ...screen
@@ -36,7 +39,7 @@ export function FormScreen<Values extends FieldValues>({
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   const isFinished = form.isSaved || isObsolete;
 
-  useDiscardConfirmation((isDirty || isUploading) && !isFinished);
+  useDiscardConfirmation((isDirty || isUploading || isBusy) && !isFinished);
 
   const leaveScreen = useEffectEvent(() => (onFinished ? onFinished() : navigation.goBack()));
   useEffect(() => {
@@ -52,7 +55,7 @@ export function FormScreen<Values extends FieldValues>({
         label={submitLabel}
         onPress={form.submit}
         isLoading={isSubmitting}
-        disabled={isUploading}
+        disabled={isUploading || isBusy}
         requiresConnection
       />
     </>

@@ -15,7 +15,7 @@ import { inputTypography, typography } from '@/styles/typography';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { FieldError } from './FieldError';
+import { FieldCaption } from './FieldCaption';
 
 /** The keyboard and autofill behaviour of each kind of content. */
 const INPUT_PROPS = {
@@ -37,6 +37,8 @@ interface TextFieldProps<Values extends FieldValues> extends Pick<
   kind?: keyof typeof INPUT_PROPS;
   hint?: string;
   isOptional?: boolean;
+  /** Shows a counter. Longer text is kept, so that pasting loses nothing. */
+  characterLimit?: number;
 }
 
 export function TextField<Values extends FieldValues>({
@@ -46,6 +48,7 @@ export function TextField<Values extends FieldValues>({
   kind = 'text',
   hint,
   isOptional,
+  characterLimit,
   ...inputProps
 }: TextFieldProps<Values>) {
   const { t } = useTranslation();
@@ -107,12 +110,12 @@ export function TextField<Values extends FieldValues>({
           />
         )}
       </Row>
-      <FieldError message={error?.message} />
-      {hint !== undefined && !error && (
-        <Text variant="detail" color="textMuted" style={styles.hint}>
-          {hint}
-        </Text>
-      )}
+      <FieldCaption
+        errorMessage={error?.message}
+        hint={hint}
+        text={value}
+        characterLimit={characterLimit}
+      />
     </Column>
   );
 }
@@ -141,5 +144,4 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
   multiline: { minHeight: 100, textAlignVertical: 'top' },
-  hint: { paddingHorizontal: spacing.xs },
 }));

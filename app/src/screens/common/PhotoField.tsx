@@ -16,6 +16,7 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { useUploadMedia } from '@/queries/media';
 import { usePermission } from '@/queries/permissions';
+import { useServices } from '@/services';
 import { radius } from '@/styles/metrics';
 
 import { PermissionBanner } from './PermissionBanner';
@@ -39,6 +40,7 @@ export function PhotoField<Values extends FieldValues>({
 }: PhotoFieldProps<Values>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  const { files } = useServices();
   const camera = usePermission('camera');
   const { upload, progress } = useUploadMedia(phoneId);
   const [pickFailure, setPickFailure] = useState<'cameraRefused' | 'unreadable' | null>(null);
@@ -55,9 +57,10 @@ export function PhotoField<Values extends FieldValues>({
       return;
     }
     try {
-      const uri = await pickPhoto(source);
+      const uri = await pickPhoto(source, files);
       if (uri) uploadPhoto(uri);
     } catch {
+      upload.reset();
       setPickFailure('unreadable');
     }
   }

@@ -1,6 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ContactResponse } from '@/api/types';
 import { Button } from '@/components/Button';
@@ -8,39 +8,26 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
 import { ListGroup } from '@/components/ListGroup';
-import { useApiForm } from '@/hooks/useApiForm';
+import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useCurrentPhone } from '@/providers/PhoneScope';
-import { useDeleteContact, useSaveContact } from '@/queries/contacts';
+import { useDeleteContact } from '@/queries/contacts';
 import { PhotoField } from '@/screens/common/PhotoField';
+import { spacing } from '@/styles/metrics';
 
-interface ContactFormProps {
-  contact?: ContactResponse;
-  initialNumber?: string;
-}
+import { useContactForm, type ContactFormOptions } from './useContactForm';
+import { VideoCallerRow } from './VideoCallerRow';
 
-export function ContactForm({ contact, initialNumber = '' }: ContactFormProps) {
+export function ContactForm(options: ContactFormOptions) {
   const { t } = useTranslation();
   const phone = useCurrentPhone();
-  const saveContact = useSaveContact(phone.id, { hasInlineErrors: true });
   const deleteContact = useDeleteContact(phone.id);
   const requestConfirmation = useConfirmation();
-  // Saving again after a lost response sends the same id, and so creates no second contact.
-  const [newContactId] = useState(randomUUID);
-  const form = useApiForm(
-    {
-      id: contact?.id ?? newContactId,
-      version: contact?.version ?? null,
-      name: contact?.name ?? '',
-      number: contact?.formattedNumber ?? initialNumber,
-      photoUrl: contact?.photoUrl ?? null,
-      videoAllowed: contact?.videoAllowed ?? false,
-      screeningExempt: contact?.screeningExempt ?? false,
-      blocked: contact?.blocked ?? false,
-    },
-    (values) => saveContact.mutateAsync(values),
-  );
+  const { form, isVideoOn, videoCallers, hasInviteFailed } = useContactForm(options);
   const { control } = form.methods;
+  const { contact } = options;
+  const [isNew] = useState(contact === undefined);
 
   async function confirmDeletion({ id, name }: ContactResponse) {
     const isConfirmed = await requestConfirmation({
@@ -53,7 +40,7 @@ export function ContactForm({ contact, initialNumber = '' }: ContactFormProps) {
 
   return (
     <FormScreen
-      title={t(contact ? 'contacts.edit' : 'contacts.new')}
+      title={t(isNew ? 'contacts.new' : 'contacts.edit')}
       subtitle={phone.seniorName}
       form={form}
       submitLabel={t('contacts.save')}
@@ -70,6 +57,29 @@ export function ContactForm({ contact, initialNumber = '' }: ContactFormProps) {
           title={t('contacts.allowVideo')}
           detail={t('contacts.allowVideoDetail')}
         />
+        {videoCallers.map((member) => (
+          <VideoCallerRow key={member.id} member={member} />
+        ))}
+        {isVideoOn && videoCallers.length === 0 && (
+          <Column gap="xs" style={styles.invite}>
+            <TextField
+              control={control}
+              name="email"
+              kind="email"
+              isOptional
+              autoComplete="off"
+              label={t('contacts.inviteEmail')}
+              hint={t('contacts.inviteHint', { name: phone.seniorName })}
+            />
+            {hasInviteFailed && (
+              <Text variant="detail" color="textMuted">
+                {t('contacts.inviteFailed')}
+              </Text>
+            )}
+          </Column>
+        )}
+      </ListGroup>
+      <ListGroup>
         <SwitchField
           control={control}
           name="screeningExempt"
@@ -86,7 +96,7 @@ export function ContactForm({ contact, initialNumber = '' }: ContactFormProps) {
           detail={t('contacts.blockedDetail')}
         />
       </ListGroup>
-      {contact && (
+      {contact && !isNew && (
         <Button
           variant="text"
           tone="danger"
@@ -100,3 +110,5 @@ export function ContactForm({ contact, initialNumber = '' }: ContactFormProps) {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ invite: { paddingVertical: spacing.md } });

@@ -1,71 +1,85 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { Skeleton } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
+import { useScrollProps } from '@/components/useScrollProps';
 import type { ScreenProps } from '@/navigation/types';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useContacts } from '@/queries/contacts';
 import { SyncBanner } from '@/screens/common/SyncBanner';
 import { PreviewButton } from '@/screens/preview/PreviewButton';
 
-import { ContactTile } from './ContactTile';
+import { ContactGrid } from './ContactGrid';
 
 export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const { t } = useTranslation();
   const { id: phoneId, seniorName: name } = useCurrentPhone();
   const contactsQuery = useContacts(phoneId);
-  const contactList = contactsQuery.data;
-  const subtitle = contactList
-    ? t('contacts.subtitle', {
-        name,
-        contactCount: contactList.items.length,
-        maxCount: contactList.maxCount,
-      })
-    : name;
+  const scrollProps = useScrollProps({ query: contactsQuery });
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const counts = contactsQuery.data && {
+    contactCount: contactsQuery.data.items.length,
+    maxCount: contactsQuery.data.maxCount,
+  };
   const openForm = (contactId?: string) =>
     navigation.navigate('ContactForm', { phoneId, contactId });
 
+  const footer =
+    counts && counts.contactCount >= counts.maxCount ? (
+      <Banner
+        tone="info"
+        icon="info"
+        title={t('contacts.fullTitle')}
+        message={t('contacts.fullMessage', counts)}
+      />
+    ) : (
+      <Row wrap gap="md">
+        <Button
+          grow
+          variant="outlined"
+          label={t('contacts.import')}
+          requiresConnection
+          onPress={() => navigation.navigate('ImportContacts', { phoneId })}
+        />
+        <Button grow icon="add" label={t('contacts.add')} requiresConnection onPress={openForm} />
+      </Row>
+    );
+
   return (
-    <Screen
+    <ScreenFrame
       title={t('contacts.title')}
-      subtitle={subtitle}
+      subtitle={counts ? t('contacts.subtitle', { name, ...counts }) : name}
       headerAction={<PreviewButton phoneId={phoneId} />}
       query={contactsQuery}
-      footer={
-        <Button
-          icon="add"
-          label={t('contacts.add')}
-          requiresConnection
-          onPress={() => openForm()}
-        />
-      }
+      footer={footer}
     >
-      <QueryView query={contactsQuery} skeleton={<Skeleton shape="grid" />}>
-        {({ items: contacts, syncStatus }) => (
-          <>
-            <SyncBanner status={syncStatus} />
-            {contacts.length === 0 && (
-              <EmptyState
-                icon="contacts"
-                title={t('contacts.emptyTitle')}
-                message={t('contacts.emptyMessage', { name })}
+      <Animated.ScrollView ref={scrollViewRef} {...scrollProps}>
+        <QueryView query={contactsQuery} skeleton={<Skeleton shape="grid" />}>
+          {(contactList) => (
+            <>
+              <SyncBanner status={contactList.syncStatus} />
+              <ContactGrid
+                contactList={contactList}
+                scrollViewRef={scrollViewRef}
+                onOpenContact={openForm}
               />
-            )}
-            <Row wrap gap="md">
-              {contacts.map((contact) => (
-                <View key={contact.id} style={{ width: '47.8%' }}>
-                  <ContactTile contact={contact} onPress={() => openForm(contact.id)} />
-                </View>
-              ))}
-            </Row>
-          </>
-        )}
-      </QueryView>
-    </Screen>
+              {contactList.items.length === 0 && (
+                <EmptyState
+                  icon="contacts"
+                  title={t('contacts.emptyTitle')}
+                  message={t('contacts.emptyMessage', { name })}
+                />
+              )}
+            </>
+          )}
+        </QueryView>
+      </Animated.ScrollView>
+    </ScreenFrame>
   );
 }

@@ -9,4 +9,5 @@ export const nativeFiles: Files = {
     const part = { uri, name: new File(uri).name, type: 'application/octet-stream' };
     return Promise.resolve(part as unknown as Blob);
   },
+  readBytes: (uri) => new File(uri).bytes(),
 };

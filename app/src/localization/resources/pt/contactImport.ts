@@ -1,3 +1,35 @@
 import type * as en from '../en';
 
-export const contactImport: typeof en.contactImport = {};
+export const contactImport: typeof en.contactImport = {
+  title: 'Importar contactos',
+  permissionTitle: 'Escolha da sua lista de contactos',
+  permissionMessage:
+    'Escolha quem fica no telemóvel de {{name}}. Só são enviadas as pessoas que escolher.',
+  continue: 'Continuar',
+  typeInstead: 'Escrever um contacto',
+  search: 'Procurar nome ou número',
+  room: 'Há espaço para mais {{freeSlotCount}}. Só envia quem escolher.',
+  noRoom: 'Não há espaço para mais no telemóvel.',
+  emptyBook: {
+    title: 'Ninguém para mostrar',
+    message: 'A sua lista está vazia ou não partilhou nenhum contacto com o Kinline.',
+  },
+  noMatch: { title: 'Ninguém encontrado', message: 'Verifique o nome ou tente parte do número.' },
+  noName: 'Sem nome',
+  noNumber: 'Sem número de telefone',
+  numbers: '{{numberCount}} números',
+  chooseNumber: 'Número de {{name}}',
+  choose: 'Escolha quem adicionar',
+  add_one: 'Adicionar {{count}} contacto',
+  add_other: 'Adicionar {{count}} contactos',
+  progress: 'A adicionar {{position}} de {{totalCount}}',
+  allAdded_one: '{{count}} contacto adicionado',
+  allAdded_other: '{{count}} contactos adicionados',
+  someAdded: 'Adicionados: {{addedCount}} de {{totalCount}}',
+  someAddedHint: 'Para corrigir um número, volte atrás e escolha Adicionar.',
+  added: 'Adicionados',
+  notAdded: 'Não adicionados',
+  addName: 'Adicionar nome',
+  addPhoto: 'Adicionar foto',
+  photoFailed: 'Não foi possível copiar a foto',
+};

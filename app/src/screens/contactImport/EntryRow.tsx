@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { ChoiceRow } from '@/components/ChoiceRow';
+import { Photo } from '@/components/Photo';
+import { Column } from '@/components/Stack';
+import { useAddressBookPhoto } from '@/queries/addressBook';
+import type { AddressBookEntry } from '@/services/addressBook';
+import { radius, sizes, spacing } from '@/styles/metrics';
+
+interface EntryRowProps {
+  entry: AddressBookEntry;
+  selectedNumber: string | undefined;
+  isFull: boolean;
+  onSelectNumber: (entry: AddressBookEntry, number: string | null) => void;
+}
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  selectedNumber,
+  isFull,
+  onSelectNumber,
+}: EntryRowProps) {
+  const { t } = useTranslation();
+  const isSelected = selectedNumber !== undefined;
+  const firstNumber = entry.numbers[0]?.number ?? null;
+  const numberCount = entry.numbers.length;
+  const name = entry.name || t('contactImport.noName');
+  const detail = numberCount > 1 ? t('contactImport.numbers', { numberCount }) : firstNumber;
+
+  return (
+    <>
+      <ChoiceRow
+        role="checkbox"
+        title={name}
+        detail={detail ?? t('contactImport.noNumber')}
+        leading={
+          isSelected ? (
+            <EntryPhoto entry={entry} />
+          ) : (
+            <Avatar name={entry.name || '#'} photoUrl={null} />
+          )
+        }
+        isSelected={isSelected}
+        disabled={!isSelected && (isFull || firstNumber === null)}
+        onPress={() => onSelectNumber(entry, isSelected ? null : firstNumber)}
+      />
+      {isSelected && numberCount > 1 && (
+        <Column
+          role="radiogroup"
+          aria-label={t('contactImport.chooseNumber', { name })}
+          style={styles.numbers}
+        >
+          {entry.numbers.map(({ number, label }) => (
+            <ChoiceRow
+              key={number}
+              title={number}
+              detail={label}
+              isSelected={number === selectedNumber}
+              onPress={() => onSelectNumber(entry, number)}
+            />
+          ))}
+        </Column>
+      )}
+    </>
+  );
+});
+
+/** A photo is read only once its entry is selected. */
+function EntryPhoto({ entry }: { entry: AddressBookEntry }) {
+  const { data: uri } = useAddressBookPhoto(entry.id);
+  return <Photo name={entry.name || '#'} source={uri} initialsSize={15} style={styles.photo} />;
+}
+
+const styles = StyleSheet.create({
+  numbers: { paddingLeft: spacing.xxl + spacing.md },
+  photo: { width: sizes.iconBox, height: sizes.iconBox, borderRadius: radius.pill },
+});

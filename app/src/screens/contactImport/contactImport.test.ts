@@ -1,0 +1,110 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestApp, pressButton } from '@test/createTestApp';
+import { buildContact, serveContacts } from '@test/resources/contacts';
+import { PHONE_ID } from '@test/resources/phones';
+import { buildAddressBookEntry } from '@test/services/fakeAddressBook';
+
+const CREATE_ROUTE = 'POST /phones/:phoneId/contacts';
+
+function createImportApp(contactCount = 0) {
+  const app = createTestApp();
+  serveContacts(
+    app.api,
+    Array.from({ length: contactCount }, (_, index) => buildContact({ id: `contact-${index}` })),
+  );
+  app.services.addressBook.listEntries.mockResolvedValue([
+    buildAddressBookEntry('Ana', '202 555 0143'),
+    buildAddressBookEntry('Ben', '202 555 0144'),
+    buildAddressBookEntry('Cleo'),
+  ]);
+  return { ...app, renderImport: () => app.renderScreen('ImportContacts', { phoneId: PHONE_ID }) };
+}
+
+function findEntry(name: string) {
+  return screen.findByRole('checkbox', { name: new RegExp(name) });
+}
+
+async function selectEntry(name: string) {
+  const entry = await findEntry(name);
+  await act(async () => fireEvent.press(entry));
+}
+
+test("only the chosen entry is sent, with the caregiver's region", async () => {
+  const { api, renderImport } = createImportApp();
+  await renderImport();
+
+  await selectEntry('Ben');
+  await pressButton('Add 1 contact');
+
+  await screen.findByText('1 contact added');
+  expect(api.listRequestBodies(CREATE_ROUTE)).toMatchObject([
+    { name: 'Ben', number: '202 555 0144', regionCode: 'US' },
+  ]);
+});
+
+test('the selection is limited to the free slots', async () => {
+  await createImportApp(23).renderImport();
+  await screen.findByText(/^Room for 1 more/);
+
+  await selectEntry('Ana');
+
+  expect(await findEntry('Ben')).toBeDisabled();
+});
+
+test('an entry without a number cannot be selected', async () => {
+  await createImportApp().renderImport();
+
+  expect(await findEntry('Cleo')).toBeDisabled();
+});
+
+test('an entry whose photo is unreadable is added without it', async () => {
+  const { services, renderImport } = createImportApp();
+  services.addressBook.getPhotoUri.mockRejectedValue(new Error('unreadable'));
+  await renderImport();
+
+  await selectEntry('Ana');
+  await pressButton('Add 1 contact');
+
+  expect(await screen.findByText('1 contact added')).toBeVisible();
+  expect(screen.getByText("The photo couldn't be copied")).toBeVisible();
+});
+
+test('Retry adds the entries that a connection failure left out', async () => {
+  const { api, socket, renderImport } = createImportApp();
+  api.failRoute(CREATE_ROUTE, 503, { code: 'serviceUnavailable' });
+  await renderImport();
+  await selectEntry('Ana');
+  await selectEntry('Ben');
+  await pressButton('Add 2 contacts');
+  await screen.findByText('0 of 2 added');
+  serveContacts(api, []);
+  await socket.setConnected(false);
+  await socket.setConnected(true);
+  await screen.findByRole('button', { name: 'Retry', disabled: false });
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('2 contacts added')).toBeVisible();
+});
+
+test('the address book is read only after the permission is granted', async () => {
+  const { services, renderImport } = createImportApp();
+  services.permissions.getStatus.mockResolvedValue('undetermined');
+  await renderImport();
+  await screen.findByText('Choose from your address book');
+  expect(services.addressBook.listEntries).not.toHaveBeenCalled();
+
+  await pressButton('Continue');
+
+  expect(await findEntry('Ana')).toBeVisible();
+});
+
+test('a refused permission names what is lost', async () => {
+  const { services, renderImport } = createImportApp();
+  services.permissions.getStatus.mockResolvedValue('denied');
+
+  await renderImport();
+
+  expect(await screen.findByText("You can't import people from your address book.")).toBeVisible();
+});
