@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable } from 'react-native';
@@ -29,10 +30,12 @@ export function Sheet({ isOpen, title, closesOnSwipe = true, onClose, children }
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal would otherwise cover the screen that a tapped notification opens.
+  const isVisible = useIsFocused() && isOpen;
   return (
     <Modal
       aria-label={title}
-      visible={isOpen}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -66,7 +69,7 @@ export function Sheet({ isOpen, title, closesOnSwipe = true, onClose, children }
             {children}
           </BottomSheetScrollView>
         </BottomSheet>
-        {isOpen && <ToastHost />}
+        {isVisible && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -28,7 +28,14 @@ export function PhoneScope({
     if (hasLostAccess && isFocused) navigation.dispatch(StackActions.popTo('Tabs'));
   }, [hasLostAccess, isFocused, navigation]);
 
-  if (phone) return <PhoneContext value={phone}>{children}</PhoneContext>;
+  if (phone) {
+    // A tapped notification can give an open screen another phone, which must not inherit its state.
+    return (
+      <PhoneContext key={phone.id} value={phone}>
+        {children}
+      </PhoneContext>
+    );
+  }
   return (
     <Screen title="">
       <QueryView query={phonesQuery}>{() => null}</QueryView>

@@ -1,5 +1,5 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { deleteAccount, getAccount, updateAccount } from '@/api/generated/account';
 import { changePassword } from '@/api/generated/auth';
@@ -71,8 +71,12 @@ export function useAccountLanguageSync(): void {
   const preference = usePreferencesStore((state) => state.language);
   const accountLanguage = useAccount().data?.language;
   const { mutate: saveAccount } = useUpdateAccount({ hasInlineErrors: true });
+  const isAccountLoaded = accountLanguage !== undefined;
+  const saveLanguage = useEffectEvent(() => {
+    if (accountLanguage !== getLanguage()) saveAccount({ language: getLanguage() });
+  });
+  // Not on each change of the account's language, or two devices would keep reverting it.
   useEffect(() => {
-    const language = getLanguage();
-    if (accountLanguage && accountLanguage !== language) saveAccount({ language });
-  }, [preference, accountLanguage, saveAccount]);
+    if (isAccountLoaded) saveLanguage();
+  }, [preference, isAccountLoaded]);
 }

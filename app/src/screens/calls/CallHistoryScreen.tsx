@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +20,6 @@ import { OutcomeFilter } from './OutcomeFilter';
 
 export function CallHistoryScreen() {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const phone = useCurrentPhone();
   const subtitle = useTimeZoneNote(phone) ?? phone.seniorName;
   const today = toWallClock(useNow(60_000), phone.utcOffsetMin);
@@ -61,9 +59,7 @@ export function CallHistoryScreen() {
         emptyState={emptyState}
       />
       {/* A modal would cover the screen that a pressed notification opens. */}
-      {selectedCall && isFocused && (
-        <CallSheet call={selectedCall} onClose={() => setPressedCall(null)} />
-      )}
+      {selectedCall && <CallSheet call={selectedCall} onClose={() => setPressedCall(null)} />}
     </ScreenFrame>
   );
 }

@@ -5,7 +5,7 @@ import { formatDayAndTime, formatTimeAgo } from '@/utils/formatTime';
 import { foldText, joinDetails } from '@/utils/text';
 import { toWallClock } from '@/utils/wallClock';
 
-import type { Fix } from './fix';
+import { getFix, isFixStale, type Fix } from './fix';
 
 /** In every language, since the caregivers of one phone need not share one. */
 const HOME_NAMES = ['home', 'casa'];
@@ -18,6 +18,13 @@ export function isHomeName(geofenceName: string): boolean {
 export function describeNearestGeofence(geofence: NearestGeofence): string {
   const position = describePosition(geofence);
   return position.charAt(0).toUpperCase() + position.slice(1);
+}
+
+/** Null for a stale fix: "At home" without its age would be false reassurance. */
+export function describeCurrentPosition(phone: CaregiverPhone, now: number): string | null {
+  const fix = getFix(phone);
+  if (!fix || !phone.nearestGeofence || isFixStale(fix, now)) return null;
+  return describeNearestGeofence(phone.nearestGeofence);
 }
 
 /** "Rose is at home", or "Rose was at home" when the fix is stale. */

@@ -14,7 +14,7 @@ import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
 import { isCaregiverPhone } from '@/queries/phoneCache';
 import { ALERT_APPEARANCES } from '@/screens/alerts/alertAppearances';
-import { describeNearestGeofence } from '@/screens/location/describeLocation';
+import { describeCurrentPosition } from '@/screens/location/describeLocation';
 import { formatTimeAgo } from '@/utils/formatTime';
 import { joinDetails } from '@/utils/text';
 
@@ -38,7 +38,7 @@ function CaregiverPhoneCard({ phone }: { phone: CaregiverPhone }) {
   const [worstAlertKind] = phone.activeAlertKinds;
   const detail = joinDetails(
     t('phones.seen', { time: formatTimeAgo(phone.lastSeenAt, now) }),
-    phone.nearestGeofence && describeNearestGeofence(phone.nearestGeofence),
+    describeCurrentPosition(phone, now),
   );
   const badge = worstAlertKind ? (
     <Badge

@@ -42,6 +42,16 @@ test('one telemetry event re-renders one card of 50', async () => {
   expect(SignalBars).toHaveBeenCalledTimes(1);
 });
 
+test('a card does not say "At home" for a stale fix', async () => {
+  const { api, renderApp } = createTestApp();
+  const nearestGeofence = { name: 'Home', distanceM: 0, inside: true };
+  servePhones(api, [buildPhone({ nearestGeofence, locatedAt: '2026-01-01T00:00:00Z' })]);
+
+  await renderApp();
+
+  expect(await screen.findByText('Seen just now')).toBeVisible();
+});
+
 test('a list that fails to load offers Retry', async () => {
   const { api, renderApp } = createTestApp();
   api.failRoute('GET /phones', 429, { code: 'rateLimited' });

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import type { ContactResponse, ReminderResponse } from '@/api/types';
+import { createMediaSource } from '@/hooks/useMediaSource';
 import { useContacts } from '@/queries/contacts';
 import { useReminders } from '@/queries/reminders';
 import { useSettings } from '@/queries/settings';
 import { useServices } from '@/services';
-import { getSession } from '@/stores/session';
 
 /** Joins the phone's contacts, reminders and settings into one query for `QueryView`. */
 export function usePreviewQuery(phoneId: string) {
@@ -29,13 +29,14 @@ export function usePreviewQuery(phoneId: string) {
 
 function useContactsWithImages(contacts: ContactResponse[] | undefined) {
   const { apiUrl } = useServices();
-  return useMemo(() => {
-    const headers = { Authorization: `Bearer ${getSession()?.token}` };
-    return contacts?.map((contact) => ({
-      ...contact,
-      imageSource: contact.photoUrl ? { uri: apiUrl + contact.photoUrl, headers } : null,
-    }));
-  }, [apiUrl, contacts]);
+  return useMemo(
+    () =>
+      contacts?.map((contact) => ({
+        ...contact,
+        imageSource: createMediaSource(apiUrl, contact.photoUrl),
+      })),
+    [apiUrl, contacts],
+  );
 }
 
 function findNextNote(reminders: ReminderResponse[]) {

@@ -10,6 +10,8 @@ jest.mock('@react-native-community/datetimepicker', () => {
   };
 });
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 function renderPicker(mode: 'time' | 'date', value: string) {
   const onConfirm = jest.fn();
   render(
