@@ -18,10 +18,8 @@ export function matchesQuery(foldedText: string, query: string): boolean {
     .every((word) => foldedText.includes(word));
 }
 
+/** A name without letters, such as a phone number, gives "#". */
 export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map((word) => Array.from(word)[0] ?? '')
-    .join('')
-    .toUpperCase();
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
+  return letters.slice(0, 2).join('').toUpperCase() || (name && '#');
 }
