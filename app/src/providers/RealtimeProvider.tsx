@@ -1,4 +1,7 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
@@ -8,6 +11,9 @@ import { subscribeCacheToEvents } from '@/queries/socketEvents';
 import { useServices } from '@/services';
 import { useConnectionStore } from '@/stores/connection';
 import { getSession, setSession } from '@/stores/session';
+
+// On iOS, NetInfo would otherwise poll a Google host to test reachability.
+configureNetInfo({ reachabilityShouldRun: () => false });
 
 const SocketContext = createContext<SocketClient | null>(null);
 

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure as configureNetInfo } from '@react-native-community/netinfo';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestApp, pressButton } from '@test/createTestApp';
@@ -16,6 +17,12 @@ async function renderOfflineContacts() {
   await screen.findByText("You're offline");
   return app;
 }
+
+test("NetInfo's reachability requests to a third party are disabled", () => {
+  const configuration = jest.mocked(configureNetInfo).mock.lastCall?.[0];
+
+  expect(configuration?.reachabilityShouldRun?.()).toBe(false);
+});
 
 test('a telemetry event updates the phone', async () => {
   const { socket, renderApp } = createTestApp();
