@@ -1,4 +1,11 @@
-import { getPermissionsAsync, type NotificationPermissionsStatus } from 'expo-notifications';
+import {
+  AndroidImportance,
+  getNotificationChannelAsync,
+  getPermissionsAsync,
+  type NotificationChannel,
+  type NotificationPermissionsStatus,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { nativePermissions } from './nativePermissions';
 
@@ -12,7 +19,11 @@ function mockPermissionModule(subject: string) {
 jest.mock('expo-audio', () => mockPermissionModule('Recording'));
 jest.mock('expo-contacts', () => mockPermissionModule(''));
 jest.mock('expo-image-picker', () => mockPermissionModule('Camera'));
-jest.mock('expo-notifications', () => mockPermissionModule(''));
+jest.mock('expo-notifications', () => ({
+  ...mockPermissionModule(''),
+  AndroidImportance: { NONE: 2 },
+  getNotificationChannelAsync: jest.fn(async () => null),
+}));
 
 describe.each(['camera', 'contacts', 'microphone', 'notifications'] as const)('%s', (name) => {
   test('reading the status does not prompt', async () => {
@@ -33,3 +44,23 @@ test.each([
 
   expect(await nativePermissions.getStatus('notifications')).toBe(expectedStatus);
 });
+
+if (Platform.OS === 'android') {
+  describe('with the emergency channel turned off', () => {
+    beforeEach(() => {
+      const channel = { importance: AndroidImportance.NONE } as NotificationChannel;
+      jest.mocked(getNotificationChannelAsync).mockResolvedValueOnce(channel);
+    });
+
+    test('granted notifications are reported as denied', async () => {
+      const response = { status: 'granted', canAskAgain: true } as NotificationPermissionsStatus;
+      jest.mocked(getPermissionsAsync).mockResolvedValueOnce(response);
+
+      expect(await nativePermissions.getStatus('notifications')).toBe('denied');
+    });
+
+    test('a request for notifications resolves as denied', async () => {
+      expect(await nativePermissions.requestPermission('notifications')).toBe('denied');
+    });
+  });
+}

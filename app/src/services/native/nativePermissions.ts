@@ -3,7 +3,7 @@ import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from '
 import * as Contacts from 'expo-contacts';
 import { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import type { PermissionName, Permissions } from '../permissions';
 
@@ -17,8 +17,8 @@ const METHODS: Record<PermissionName, PermissionMethods> = {
   contacts: { get: Contacts.getPermissionsAsync, request: Contacts.requestPermissionsAsync },
   microphone: { get: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
   notifications: {
-    get: Notifications.getPermissionsAsync,
-    request: Notifications.requestPermissionsAsync,
+    get: () => Notifications.getPermissionsAsync().then(applyEmergencyChannelStatus),
+    request: () => Notifications.requestPermissionsAsync().then(applyEmergencyChannelStatus),
   },
 };
 
@@ -32,3 +32,13 @@ export const nativePermissions: Permissions = {
   requestPermission: async (name) => (await METHODS[name].request()).status,
   openSystemSettings: () => Linking.openSettings(),
 };
+
+/** Android keeps reporting the permission as granted when only the emergency channel is off. */
+async function applyEmergencyChannelStatus(
+  response: PermissionResponse,
+): Promise<PermissionResponse> {
+  if (Platform.OS !== 'android') return response;
+  const channel = await Notifications.getNotificationChannelAsync('emergency');
+  if (channel?.importance !== Notifications.AndroidImportance.NONE) return response;
+  return { ...response, status: PermissionStatus.DENIED, granted: false, canAskAgain: false };
+}
