@@ -1,8 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 import type { ExpoConfig } from 'expo/config';
 import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+
+import portugueseStrings from '../locales/pt.json';
+import { dependencies } from '../package.json';
 
 interface IntrospectedConfig extends Omit<ExpoConfig, '_internal'> {
   _internal: {
@@ -16,6 +19,22 @@ const config = JSON.parse(
 const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const androidApplication = manifest.application?.[0]?.$;
+
+/** Gradle merges each library's manifest into the app's; introspection does not. */
+function readLibraryPermissions(packageName: string): string[] {
+  const path = `../node_modules/${packageName}/android/src/main/AndroidManifest.xml`;
+  if (!existsSync(path)) return [];
+  return readFileSync(path, 'utf8').match(/(?<=<uses-permission\s+android:name=")[^"]+/g) ?? [];
+}
+
+function listMergedPermissions(): string[] {
+  const permissions = new Set(Object.keys(dependencies).flatMap(readLibraryPermissions));
+  for (const { $: attributes } of manifest['uses-permission'] ?? []) {
+    if (attributes['tools:node'] === 'remove') permissions.delete(attributes['android:name']);
+    else permissions.add(attributes['android:name']);
+  }
+  return [...permissions].map((name) => name.replace('android.permission.', '')).sort();
+}
 
 test('both platforms have the same identifier', () => {
   expect([config.ios?.bundleIdentifier, config.android?.package]).toEqual([
@@ -40,33 +59,43 @@ test('the URL scheme is registered', () => {
   );
 });
 
-test.each(['Camera', 'Contacts', 'Microphone', 'PhotoLibrary'])(
+test.each(['Camera', 'Contacts', 'LocalNetwork', 'Microphone', 'PhotoLibrary'])(
   'iOS is told why Kinline needs the %s',
   (resource) => {
     expect(infoPlist[`NS${resource}UsageDescription`]).toMatch(/^Kinline /);
   },
 );
 
+test('every purpose string has a Portuguese translation', () => {
+  const purposeKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+  expect(Object.keys(portugueseStrings.ios).sort()).toEqual(purposeKeys.sort());
+});
+
+test('iOS lets an emergency notification be time-sensitive', () => {
+  expect(config.ios?.entitlements).toMatchObject({
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
+});
+
 test('iOS is asked for no location and no Face ID', () => {
   expect(Object.keys(infoPlist).filter((key) => /Location|FaceID/.test(key))).toEqual([]);
 });
 
 test('Android is asked only for the permissions in use', () => {
-  const permissions = (manifest['uses-permission'] ?? [])
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-
-  expect(permissions.sort()).toEqual([
+  expect(listMergedPermissions()).toEqual([
     'ACCESS_NETWORK_STATE',
     'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
     'CAMERA',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
     'READ_CONTACTS',
-    'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
     'VIBRATE',
     'WAKE_LOCK',
+    // The image picker requires it for the camera on Android 9 and earlier.
     'WRITE_EXTERNAL_STORAGE',
   ]);
 });

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection } from 'react-native-webrtc';
 
@@ -131,6 +132,41 @@ test('exiting call mode restores the audio route and the screen timeout', () => 
   expect(InCallManager.stop).toHaveBeenCalled();
   expect(deactivateKeepAwake).toHaveBeenCalledWith('videoCall');
 });
+
+if (Platform.OS === 'android') {
+  describe('the Bluetooth permission', () => {
+    afterEach(() => jest.restoreAllMocks());
+
+    function mockRefusal(apiLevel: number) {
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+      return jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+    }
+
+    test('is requested on Android 12', async () => {
+      const requestPermission = mockRefusal(31);
+
+      await openMedia();
+
+      expect(requestPermission).toHaveBeenCalledWith('android.permission.BLUETOOTH_CONNECT');
+    });
+
+    test('is not requested on Android 11', async () => {
+      const requestPermission = mockRefusal(30);
+
+      await openMedia();
+
+      expect(requestPermission).not.toHaveBeenCalled();
+    });
+
+    test('is not required for a call', async () => {
+      mockRefusal(31);
+
+      const { media, stream } = await openMedia();
+
+      expect(media.stream).toBe(stream);
+    });
+  });
+}
 
 test('the self view is drawn above the remote video', async () => {
   const { media } = await openMedia();

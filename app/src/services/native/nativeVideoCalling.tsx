@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { StyleSheet, View } from 'react-native';
+import { PermissionsAndroid, Platform, StyleSheet, View } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
 
@@ -13,6 +13,7 @@ import type {
   VideoViewProps,
 } from '../videoCalling';
 
+const ANDROID_12_API_LEVEL = 31;
 const KEEP_AWAKE_TAG = 'videoCall';
 const VIDEO_FORMAT = { width: 1280, height: 720, frameRate: 30 };
 
@@ -20,6 +21,7 @@ export const nativeVideoCalling: VideoCalling = {
   VideoView: NativeVideoView,
 
   async openLocalMedia({ hasVideo }) {
+    await requestBluetoothPermission();
     const video = hasVideo && { ...VIDEO_FORMAT, facingMode: 'user' };
     return createLocalMedia(await mediaDevices.getUserMedia({ audio: true, video }));
   },
@@ -41,6 +43,13 @@ export const nativeVideoCalling: VideoCalling = {
 
   setSpeakerOn: (isOn) => InCallManager.setForceSpeakerphoneOn(isOn),
 };
+
+/** Without this permission, `InCallManager.start` ignores Bluetooth headsets. */
+async function requestBluetoothPermission(): Promise<void> {
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT);
+  }
+}
 
 function createLocalMedia(stream: MediaStream): LocalMedia {
   const [videoTrack] = stream.getVideoTracks();
