@@ -1,5 +1,5 @@
 // The real module throws on import without its native part.
-const player = { replace: jest.fn(), play: jest.fn() };
+const player = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
 
 export const useAudioPlayer = jest.fn(() => player);
 export const setAudioModeAsync = jest.fn(() => Promise.resolve());

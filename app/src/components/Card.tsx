@@ -1,7 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { radius, spacing } from '@/styles/metrics';
+import { FADE_IN } from '@/styles/motion';
 import { createThemedStyles } from '@/styles/theme';
 
 import { Touchable } from './Touchable';
@@ -16,7 +18,13 @@ interface CardProps extends PropsWithChildren {
 export function Card({ onPress, isEdgeToEdge, style, children }: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, isEdgeToEdge ? styles.edgeToEdge : styles.padded, style];
-  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  if (!onPress) {
+    return (
+      <Animated.View entering={FADE_IN} style={cardStyle}>
+        {children}
+      </Animated.View>
+    );
+  }
   return (
     <Touchable onPress={onPress} style={cardStyle}>
       {children}

@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { radius, spacing } from '@/styles/metrics';
+import { FADE_IN } from '@/styles/motion';
 
 import { GradientPanel } from './GradientPanel';
 import { Icon, type IconName } from './Icon';
@@ -19,7 +21,7 @@ interface EmptyStateProps extends PropsWithChildren {
 /** `children` are the actions that fill the empty screen. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
   return (
-    <Column gap="xl" justify="center" style={styles.container}>
+    <Animated.View entering={FADE_IN} style={styles.container}>
       <GradientPanel style={[styles.circle, { width: icon ? 128 : 200 }]}>
         {icon ? <Icon name={icon} color="primary" size={56} /> : illustration}
       </GradientPanel>
@@ -32,11 +34,17 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
         </Text>
       </Column>
       <Column gap="md">{children}</Column>
-    </Column>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
+  },
   circle: { alignSelf: 'center', aspectRatio: 1, borderRadius: radius.pill },
 });

@@ -3,6 +3,8 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -10,11 +12,13 @@ import { Text } from './Text';
 const MAX_FONT_SCALE = 1.15;
 const BACK_BUTTON_WIDTH = 72;
 const ACTION_WIDTH = 112;
+const NARROW_ACTION_WIDTH = 48;
 
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   headerLeading?: ReactNode;
+  /** On a narrow screen it has room for an icon only. */
   headerAction?: ReactNode;
 }
 
@@ -22,9 +26,10 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, headerLeading, headerAction }: ScreenHeaderProps) {
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
+  const actionWidth = useIsNarrowScreen() ? NARROW_ACTION_WIDTH : ACTION_WIDTH;
 
   useLayoutEffect(() => {
-    const maxWidth = width - BACK_BUTTON_WIDTH - (headerAction ? ACTION_WIDTH : 0);
+    const maxWidth = width - BACK_BUTTON_WIDTH - (headerAction ? actionWidth : 0);
     const options: NativeStackNavigationOptions = {
       title,
       headerRight: headerAction ? () => headerAction : undefined,
@@ -33,7 +38,7 @@ export function ScreenHeader({ title, subtitle, headerLeading, headerAction }: S
           {headerLeading}
           <Column style={{ flexShrink: 1 }}>
             <Text
-              role="heading"
+              role={title ? 'heading' : undefined}
               variant="header"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -55,7 +60,7 @@ export function ScreenHeader({ title, subtitle, headerLeading, headerAction }: S
       ),
     };
     navigation.setOptions(options);
-  }, [navigation, width, title, subtitle, headerLeading, headerAction]);
+  }, [navigation, width, actionWidth, title, subtitle, headerLeading, headerAction]);
 
   return null;
 }

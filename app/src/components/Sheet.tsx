@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,7 +10,7 @@ import { radius, spacing } from '@/styles/metrics';
 import { createThemedStyles } from '@/styles/theme';
 
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
 
@@ -19,6 +19,8 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** Set it to false while `onClose` may leave the sheet open: a swipe hides the sheet first. */
   closesOnSwipe?: boolean;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
 }
 
@@ -26,12 +28,20 @@ interface SheetProps extends PropsWithChildren {
  * A bottom sheet in a native modal, which confines screen readers and handles Android's back
  * button. Its children mount when it opens. Text inputs belong on a screen, not here.
  */
-export function Sheet({ isOpen, title, closesOnSwipe = true, onClose, children }: SheetProps) {
+export function Sheet({
+  isOpen,
+  title,
+  closesOnSwipe = true,
+  footer,
+  onClose,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A modal would otherwise cover the screen that a tapped notification opens.
   const isVisible = useIsFocused() && isOpen;
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.lg };
   return (
     <Modal
       aria-label={title}
@@ -43,32 +53,35 @@ export function Sheet({ isOpen, title, closesOnSwipe = true, onClose, children }
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose={closesOnSwipe}
-          // Sliders and pickers in the content need their own drags.
-          enableContentPanningGesture={false}
-          topInset={insets.top + spacing.xl}
-          backgroundComponent={null}
-          handleComponent={SheetHandle}
-          style={styles.sheet}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        <Column grow>
+          <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose={closesOnSwipe}
+            // Sliders and pickers in the content need their own drags.
+            enableContentPanningGesture={false}
+            topInset={insets.top + spacing.xl}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            style={styles.sheet}
+            onClose={onClose}
           >
-            <Row justify="space-between">
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
-            </Row>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
+            <BottomSheetScrollView
+              contentContainerStyle={[styles.content, !footer && bottomPadding]}
+            >
+              <Row justify="space-between">
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                <IconButton icon="close" accessibilityLabel={t('common.close')} onPress={onClose} />
+              </Row>
+              {children}
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Column>
+        {footer ? <Column style={[styles.footer, bottomPadding]}>{footer}</Column> : null}
         {isVisible && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
@@ -98,5 +111,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.inputBorder,
   },
-  content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, gap: spacing.md },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
 }));

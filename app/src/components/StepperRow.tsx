@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/styles/metrics';
 
 import { IconButton } from './IconButton';
@@ -29,6 +30,7 @@ export function StepperRow({
 }: StepperRowProps) {
   const { t } = useTranslation();
   const isDisabled = useIsDisabled({ disabled, requiresConnection });
+  useChangeAnnouncement(String(value));
   return (
     <Row wrap style={styles.row}>
       <View style={styles.content}>
@@ -42,7 +44,7 @@ export function StepperRow({
           disabled={isDisabled || value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text aria-live="polite" variant="title" isCentered style={styles.value}>
+        <Text variant="title" isCentered style={styles.value}>
           {value}
         </Text>
         <IconButton

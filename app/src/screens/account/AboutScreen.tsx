@@ -32,6 +32,7 @@ export function AboutScreen() {
         </Text>
       </Column>
       <Banner
+        isStatic
         tone="warning"
         icon="emergency"
         title={t('account.about.disclaimerTitle')}

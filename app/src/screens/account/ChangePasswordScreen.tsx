@@ -54,6 +54,7 @@ function PasswordForm({ hasPassword }: { hasPassword: boolean }) {
         onSubmitEditing={form.submit}
       />
       <Banner
+        isStatic
         tone="info"
         icon="devices"
         title={t('account.password.otherDevicesTitle')}

@@ -56,6 +56,7 @@ export function DeleteAccountScreen() {
       </ListGroup>
       {lastOwnerPhones.length > 0 && (
         <Banner
+          isStatic
           tone="info"
           icon="swap-horiz"
           title={t('account.deletion.lastOwner', { count: lastOwnerPhones.length })}

@@ -56,6 +56,7 @@ function MemberGroups({ members }: { members: MemberResponse[] }) {
       </ListGroup>
       {caregivers.length === 1 && invites.length === 0 && (
         <Banner
+          isStatic
           tone="info"
           icon="diversity-1"
           title={t('caregivers.singleCaregiverTitle')}

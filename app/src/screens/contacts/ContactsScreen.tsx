@@ -33,6 +33,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const footer =
     counts && counts.contactCount >= counts.maxCount ? (
       <Banner
+        isStatic
         tone="info"
         icon="info"
         title={t('contacts.fullTitle')}

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { IconBox } from '@/components/IconBox';
 import { RowContent } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { usePhoneSummary } from '@/queries/phones';
 import { useIsPhoneOnline } from '@/screens/common/usePhonePresence';
@@ -13,7 +15,8 @@ import { spacing } from '@/styles/metrics';
 import { TILES } from './tiles';
 
 // The grid falls back to one column where two would squeeze the titles.
-const TILE_CHROME_WIDTH = 68;
+const TILE_PADDING_WIDTH = 16;
+const TILE_ICON_WIDTH = 52;
 const TILE_TEXT_WIDTH = 88;
 
 export function TileGrid() {
@@ -23,7 +26,9 @@ export function TileGrid() {
   const phone = useCurrentPhone();
   const isPhoneOnline = useIsPhoneOnline(phone);
   const summary = usePhoneSummary(phone.id).data;
-  const flexBasis = TILE_CHROME_WIDTH + TILE_TEXT_WIDTH * fontScale;
+  const isIconAbove = useIsNarrowScreen();
+  const flexBasis =
+    TILE_PADDING_WIDTH + (isIconAbove ? 0 : TILE_ICON_WIDTH) + TILE_TEXT_WIDTH * fontScale;
 
   return (
     <Row wrap gap="md" align="stretch">
@@ -34,8 +39,13 @@ export function TileGrid() {
           style={[styles.tile, { flexBasis }]}
           onPress={() => navigation.navigate(screen, { phoneId: phone.id })}
         >
+          {isIconAbove && (
+            <Row style={styles.iconAbove}>
+              <IconBox icon={icon} tone={tone} />
+            </Row>
+          )}
           <RowContent
-            icon={icon}
+            icon={isIconAbove ? undefined : icon}
             tone={tone}
             title={t(`dashboard.tiles.${key}`)}
             detail={summary && getDetail({ ...summary, phone, isPhoneOnline })}
@@ -47,6 +57,7 @@ export function TileGrid() {
 }
 
 const styles = StyleSheet.create({
+  iconAbove: { paddingTop: spacing.md },
   tile: {
     flexGrow: 1,
     justifyContent: 'center',

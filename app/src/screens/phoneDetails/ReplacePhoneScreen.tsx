@@ -28,6 +28,7 @@ export function ReplacePhoneScreen() {
       submitLabel={t('phoneDetails.replace.submit')}
     >
       <Banner
+        isStatic
         tone="warning"
         icon="phonelink-erase"
         title={t('phoneDetails.replace.oldDevice')}

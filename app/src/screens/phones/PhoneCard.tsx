@@ -11,6 +11,8 @@ import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import { isCaregiverPhone } from '@/queries/phoneCache';
 import { ALERT_APPEARANCES } from '@/screens/alerts/alertAppearances';
@@ -36,6 +38,8 @@ function CaregiverPhoneCard({ phone }: { phone: CaregiverPhone }) {
   const navigation = useNavigation();
   const now = useNow();
   const [worstAlertKind] = phone.activeAlertKinds;
+  const alertSummary = worstAlertKind && t(`phones.alertSummary.${worstAlertKind}`);
+  useChangeAnnouncement(alertSummary && `${phone.seniorName}: ${alertSummary}`);
   const detail = joinDetails(
     t('phones.seen', { time: formatTimeAgo(phone.lastSeenAt, now) }),
     describeCurrentPosition(phone, now),
@@ -70,11 +74,8 @@ function CaregiverPhoneCard({ phone }: { phone: CaregiverPhone }) {
           <Text variant="detailBold">{t('phones.callsToday', { count: phone.callsToday })}</Text>
         </Row>
       </Row>
-      {worstAlertKind && (
-        <Banner
-          {...ALERT_APPEARANCES[worstAlertKind]}
-          title={t(`phones.alertSummary.${worstAlertKind}`)}
-        />
+      {alertSummary && (
+        <Banner isStatic {...ALERT_APPEARANCES[worstAlertKind]} title={alertSummary} />
       )}
     </Card>
   );
@@ -103,9 +104,10 @@ function CardHeading({
   detail: string;
   badge: ReactNode;
 }) {
+  const avatarSize = useIsNarrowScreen() ? 56 : 72;
   return (
-    <Row gap="lg">
-      <Avatar name={phone.seniorName} photoUrl={phone.photoUrl} size={72} />
+    <Row gap="md">
+      <Avatar name={phone.seniorName} photoUrl={phone.photoUrl} size={avatarSize} />
       <Column grow gap="xs">
         <Column>
           <Text variant="title">{phone.seniorName}</Text>

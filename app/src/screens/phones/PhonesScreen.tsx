@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,6 +13,7 @@ import { isCaregiverPhone } from '@/queries/phoneCache';
 import { usePhones } from '@/queries/phones';
 import { PermissionBanner } from '@/screens/common/PermissionBanner';
 import { OpenInvitesBanner } from '@/screens/invites/OpenInvitesBanner';
+import { LIST_TRANSITION } from '@/styles/motion';
 
 import { GreetingHeader } from './GreetingHeader';
 import { NoPhonesIllustration } from './NoPhonesIllustration';
@@ -50,9 +51,10 @@ export function PhonesScreen() {
 
   return (
     <ScreenFrame query={phonesQuery}>
-      <FlatList
+      <Animated.FlatList
         {...scrollProps}
         data={phones}
+        itemLayoutAnimation={LIST_TRANSITION}
         renderItem={({ item }) => <PhoneCard phone={item} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { isCaregiverPhone } from '@/queries/phoneCache';
 import { usePhones } from '@/queries/phones';
 import { radius, spacing } from '@/styles/metrics';
@@ -19,6 +20,7 @@ const MAX_FONT_SCALE = 1.15;
 export function PreviewButton({ phoneId }: { phoneId: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isOpen, setIsOpen] = useState(false);
   // The navigator renders the header outside the screen's `PhoneScope`.
   const phone = usePhones().data?.find(({ id }) => id === phoneId);
@@ -33,9 +35,11 @@ export function PreviewButton({ phoneId }: { phoneId: string }) {
       >
         <Row gap="xs" style={styles.pill}>
           <Icon name="visibility" color="primary" size={18} />
-          <Text variant="detailBold" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {t('preview.open')}
-          </Text>
+          {!isNarrowScreen && (
+            <Text variant="detailBold" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {t('preview.open')}
+            </Text>
+          )}
         </Row>
       </Touchable>
       <Sheet

@@ -41,19 +41,8 @@ export function SettingSheet({ definition, settings, onClose }: SettingSheetProp
     if (canClose) onClose();
   }
 
-  return (
-    <Sheet
-      isOpen
-      title={t(`settings.labels.${id}`)}
-      closesOnSwipe={!draft.isDirty && !draft.isSaving}
-      onClose={() => void requestClose()}
-    >
-      <Text color="textMuted">{t(`settings.introductions.${id}`, { name })}</Text>
-      <Editor
-        draft={draft.values}
-        quietEndError={draft.quietEndError}
-        onChange={draft.applyChanges}
-      />
+  const footer = (
+    <>
       {isOffline && (
         <Banner
           tone="warning"
@@ -79,6 +68,22 @@ export function SettingSheet({ definition, settings, onClose }: SettingSheetProp
         isLoading={draft.isSaving}
         requiresConnection
         onPress={draft.saveChanges}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      isOpen
+      title={t(`settings.labels.${id}`)}
+      closesOnSwipe={!draft.isDirty && !draft.isSaving}
+      footer={footer}
+      onClose={() => void requestClose()}
+    >
+      <Text color="textMuted">{t(`settings.introductions.${id}`, { name })}</Text>
+      <Editor
+        draft={draft.values}
+        quietEndError={draft.quietEndError}
+        onChange={draft.applyChanges}
       />
     </Sheet>
   );

@@ -22,6 +22,7 @@ export const connection = {
 };
 
 export const sync = {
+  applied: 'Now on the phone',
   pending: 'Pending on phone',
   failed: 'Not applied',
   failedTitle: "Your changes aren't on the phone",

@@ -24,6 +24,7 @@ export const connection: typeof en.connection = {
 };
 
 export const sync: typeof en.sync = {
+  applied: 'Já está no telemóvel',
   pending: 'Pendente no telemóvel',
   failed: 'Não aplicado',
   failedTitle: 'As alterações não chegaram ao telemóvel',
