@@ -51,6 +51,7 @@ def _seed_rose(*, owner: Account, comanager: Account, video_caller: Account) -> 
     add_member(access, video_caller, add_contact(access, "Leo", "+12025550133", video_allowed=True))
     add_contact(access, "June", "+358412345601")
     add_contact(comanager_access, "Priya", "+358412345602")
+    add_contact(access, "Sam", "+358412345603")
 
     add_reminder(
         access,

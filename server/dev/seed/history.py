@@ -28,7 +28,7 @@ def add_call_history(phone: ManagedPhone, *, max_daily_calls: int, unknown_numbe
     weights = [1 / rank for rank in range(1, len(contacts) + 1)]
     phone.paired_at = phone.get_day_start(HISTORY_DAY_COUNT)
 
-    calls = []
+    calls = _build_recent_calls(phone, contacts[0])
     for days_ago in range(HISTORY_DAY_COUNT):
         day_start = phone.get_day_start(days_ago)
         for contact in random.choices(contacts, weights, k=random.randint(1, max_daily_calls)):
@@ -65,6 +65,24 @@ def add_resolved_alert(phone: ManagedPhone, kind: AlertKind, *, days_ago: int) -
             read_by=[caregiver.id for caregiver in list_caregivers(phone.id)],
         )
     )
+
+
+def _build_recent_calls(phone: ManagedPhone, contact: Contact) -> list[CallRecord]:
+    """Return two answered calls of the current day, whatever the hour."""
+    now = get_current_time()
+    elapsed = now - phone.get_day_start(0)
+    return [
+        CallRecord(
+            direction=CallDirection.INCOMING,
+            number=contact.number,
+            contact_id=contact.id,
+            video=is_video,
+            started_at=now - elapsed * elapsed_fraction,
+            duration_sec=duration_sec,
+            outcome=CallOutcome.ANSWERED,
+        )
+        for elapsed_fraction, duration_sec, is_video in ((0.1, 240, True), (0.4, 660, False))
+    ]
 
 
 def _build_connected_call(contact: Contact, started_at: datetime, random: Random) -> CallRecord:
