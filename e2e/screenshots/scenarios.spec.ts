@@ -1,0 +1,31 @@
+import { SCENARIOS } from './scenarios';
+import { SCREENS, type ScreenName } from './screens';
+import { captureVariants } from './support/capture';
+import { waitUntilLoaded } from './support/display';
+import { test } from './support/fixtures';
+import { runSteps } from './support/steps';
+import { getVisibleText } from '../support/navigation';
+
+const REFUSED_PERMISSIONS = {
+  permissions: {
+    notifications: 'denied',
+    camera: 'denied',
+    microphone: 'denied',
+    contacts: 'denied',
+  },
+};
+
+for (const [screenName, screen] of Object.entries(SCREENS)) {
+  for (const [stateName, scenario] of Object.entries(SCENARIOS[screenName as ScreenName] ?? {})) {
+    test(`${screenName}: ${stateName}`, async ({ owner, phone, newFamily, openScreen }) => {
+      const storage = scenario.hasRefusedPermissions ? REFUSED_PERMISSIONS : screen.storage;
+      await scenario.arrange?.(owner, phone);
+      const page = await openScreen({ ...screen, storage }, newFamily);
+      await waitUntilLoaded(page);
+      await scenario.editConcurrently?.(owner, phone);
+      await runSteps(page, scenario.steps ?? [], newFamily);
+      await getVisibleText(page, scenario.expectedText).first().scrollIntoViewIfNeeded();
+      await captureVariants(page, `${screenName}/${stateName}`);
+    });
+  }
+}
