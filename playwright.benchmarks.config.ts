@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from './playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: 'e2e/benchmarks',
+  testMatch: '*.benchmark.ts',
+  workers: 1,
+  timeout: 300_000,
+});
