@@ -1,7 +1,7 @@
 """The application factory."""
 
 from apiflask import APIFlask
-from flask import request
+from flask import Response, request
 from flask_mail import Mail
 
 from kinline.config import Config
@@ -47,8 +47,16 @@ def create_app(config: Config, gateways: Gateways) -> APIFlask:
     register_error_handlers(app)
     register_modules(app)
     app.before_request(_buffer_json_body)
+    app.after_request(_disable_json_caching)
     app.cli.add_command(run_migrations)
     return app
+
+
+def _disable_json_caching(response: Response) -> Response:
+    """A phone's HTTP cache is on disk and outlives a sign-out, so it must hold no location."""
+    if response.is_json:
+        response.cache_control.no_store = True
+    return response
 
 
 def _buffer_json_body() -> None:

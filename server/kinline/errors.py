@@ -41,6 +41,7 @@ class ErrorCode(StrEnum):
     NUMBER_MISSING_COUNTRY_CODE = "numberMissingCountryCode"
     NUMBER_IS_EMERGENCY = "numberIsEmergency"
     NUMBER_DUPLICATE = "numberDuplicate"
+    NUMBER_BLOCKED = "numberBlocked"
     CONTACT_LIMIT_REACHED = "contactLimitReached"
     ITEM_LIMIT_REACHED = "itemLimitReached"
 

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
+from pydantic import Field, TypeAdapter, field_validator
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -22,6 +22,11 @@ RowT = TypeVar("RowT")
 
 class PageQuery(Schema):
     cursor: str | None = Field(default=None, max_length=200)
+
+    @field_validator("*", mode="before")
+    @classmethod
+    def drop_empty_value(cls, value: object) -> object:
+        return None if value == "" else value
 
 
 @dataclass(frozen=True)

@@ -53,4 +53,5 @@ def publish_event(rooms: Iterable[str], event: ServerEvent) -> None:
 
 def disconnect_room(room: str) -> None:
     """Close the sockets in `room`, in every process, after the transaction commits."""
+    # `SocketManager` makes closing a room disconnect its sockets.
     run_after_commit(lambda: socketio.close_room(room, namespace="/"))

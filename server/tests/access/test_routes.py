@@ -67,7 +67,9 @@ def test_row_of_another_phone_is_missing_for_a_device(route, stranger_phone, pat
 @pytest.mark.parametrize(
     "route", ["GET /phones/{phone_id}", "POST /alerts/{alert_id}/read", "GET /media/{media_id}"]
 )
-def test_forbidden_and_missing_look_the_same_to_a_stranger(route, stranger_client, path_arguments):
+def test_forbidden_and_missing_return_identical_responses_to_a_stranger(
+    route, stranger_client, path_arguments
+):
     forbidden = call_route(stranger_client, route, path_arguments)
     missing = call_route(stranger_client, route, dict.fromkeys(path_arguments, uuid4()))
 

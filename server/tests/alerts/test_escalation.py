@@ -6,7 +6,9 @@ from kinline.modules.alerts.tasks import escalate_emergency_alerts
 from tests.support.alerting import list_alerts, send_telemetry
 from tests.support.concurrency import run_concurrently
 from tests.support.device_calls import dial_emergency_number
-from tests.support.resources import put_emergency_config
+from tests.support.resources import (
+    put_emergency_config,
+)
 
 
 def test_unacknowledged_emergency_goes_once_more_to_every_caregiver(
@@ -54,3 +56,15 @@ def test_other_kinds_are_not_escalated(owner_client, phone, time_machine):
     escalate_emergency_alerts()
 
     assert list_alerts(owner_client)[0]["escalatedAt"] is None
+
+
+def test_emergency_escalates_once_the_acknowledging_caregiver_is_removed(
+    owner_client, comanager_client, phone, alert_path, time_machine
+):
+    comanager_client.post(f"{alert_path}/acknowledge")
+    owner_client.delete(f"{phone.path}/members/{comanager_client.account_id}")
+    time_machine.shift(timedelta(minutes=5))
+
+    escalate_emergency_alerts()
+
+    assert list_alerts(owner_client)[0]["escalatedAt"] is not None

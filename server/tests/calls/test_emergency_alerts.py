@@ -3,9 +3,13 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.alerting import list_active_alert_kinds
 from tests.support.concurrency import run_concurrently
 from tests.support.device_calls import dial_emergency_number, format_instant_after_noon, report_call
-from tests.support.resources import list_values, put_emergency_config
+from tests.support.resources import (
+    list_values,
+    put_emergency_config,
+)
 
 
 def list_alert_kinds(client):
@@ -77,3 +81,10 @@ def test_dial_notifies_the_chosen_caregivers_only(owner_client, comanager_client
 
     addresses = [message.to for message in outbox.list_messages() if message.channel == "email"]
     assert addresses == [comanager_client.email]
+
+
+@pytest.mark.parametrize("duration_sec", [1.5, -1, 10**12])
+def test_late_dial_with_a_distorted_duration_raises_its_alert(duration_sec, owner_client, phone):
+    report_call(phone, direction="out", number="911", durationSec=duration_sec)
+
+    assert list_active_alert_kinds(owner_client) == ["emergency"]

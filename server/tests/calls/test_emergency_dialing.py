@@ -92,7 +92,8 @@ def test_withheld_number_rings_four_times_after_an_emergency_dial(owner_client, 
 
 
 @pytest.mark.parametrize(
-    ("seconds", "action"), [(-1, "reject"), (7199, "connect"), (7200, "reject")]
+    ("seconds", "action"),
+    [(-301, "reject"), (-300, "connect"), (7199, "connect"), (7200, "reject")],
 )
 def test_callback_window_lasts_two_hours(owner_client, phone, seconds, action):
     put_settings(owner_client, phone, blockUnknown=True)

@@ -120,3 +120,11 @@ def test_contact_role_sees_no_voice_call(contact_client, video_contact, phone):
     report_call(phone, number=video_contact["number"])
 
     assert list_items(contact_client, phone, "calls") == []
+
+
+def test_empty_query_parameters_count_as_absent(owner_client, phone):
+    report_call(phone)
+
+    assert list_values(owner_client, phone, "calls", "outcome", outcome="", cursor="") == [
+        "answered"
+    ]

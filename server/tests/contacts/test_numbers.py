@@ -1,7 +1,12 @@
 import pytest
 
 from tests.support.clients import pair_phone
-from tests.support.resources import get_field_errors, post_contact, put_contact
+from tests.support.resources import (
+    get_field_errors,
+    post_contact,
+    post_listed_number,
+    put_contact,
+)
 
 
 @pytest.mark.parametrize(
@@ -105,3 +110,11 @@ def test_update_with_the_returned_number_keeps_the_extension(owner_client, phone
     response = put_contact(owner_client, phone, contact, number=contact[field])
 
     assert response.json["extension"] == "12"
+
+
+def test_blocklisted_number_is_refused_for_an_unblocked_contact(owner_client, phone):
+    post_listed_number(owner_client, phone, "+12025550143", "blocklist")
+
+    response = post_contact(owner_client, phone, number="(202) 555-0143")
+
+    assert get_field_errors(response) == (422, {"number": "numberBlocked"})

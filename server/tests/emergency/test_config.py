@@ -1,6 +1,9 @@
 import pytest
 
-from tests.support.resources import get_field_errors, put_emergency_config
+from tests.support.resources import (
+    get_field_errors,
+    put_emergency_config,
+)
 
 
 def get_emergency_config(client, phone):
@@ -70,3 +73,9 @@ def test_caregiver_cannot_activate_the_subscription(owner_client, phone):
     )
 
     assert response.json["subscriptionActive"] is False
+
+
+def test_caregiver_without_a_push_token_is_not_listed_with_push(owner_client, phone):
+    [caregiver] = owner_client.get(f"{phone.path}/emergency").json["caregivers"]
+
+    assert caregiver["channels"] == ["sms", "email"]

@@ -12,6 +12,9 @@ from tests.support.alerting import (
     send_telemetry,
 )
 from tests.support.concurrency import run_concurrently
+from tests.support.resources import (
+    put_settings,
+)
 
 
 @pytest.mark.parametrize(("battery_pct", "expected_count"), [(21, 0), (20, 1), (0, 1)])
@@ -75,3 +78,18 @@ def test_sweep_finds_a_lost_check_once(owner_client, phone, monkeypatch):
     run_concurrently([check_all_batteries] * 2)
 
     assert [alert["batteryPct"] for alert in list_alerts(owner_client)] == [10]
+
+
+def test_unknown_signal_and_accuracy_do_not_discard_the_reading(owner_client, phone):
+    send_telemetry(phone, batteryPct=5, signalBars=-1, accuracyM=-1)
+
+    assert list_active_alert_kinds(owner_client) == ["lowBattery"]
+
+
+def test_lowered_threshold_raises_its_own_alert(owner_client, phone):
+    send_telemetry(phone, batteryPct=19)
+    put_settings(owner_client, phone, lowBatteryPct=10)
+
+    send_telemetry(phone, batteryPct=9)
+
+    assert [alert["batteryPct"] for alert in list_alerts(owner_client)] == [9, 19]

@@ -104,3 +104,20 @@ def test_remove_tells_members_and_invitees(
 
     for socket in sockets:
         assert [event["status"] for event in socket.list_payloads("membership")] == ["removed"]
+
+
+def test_replacement_device_dials_the_emergency_number_of_its_region(app, owner_client, phone):
+    phone.device_client = DeviceClient(app, regionCode="GB")
+    owner_client.post(f"{phone.path}/replace", json={"code": phone.device_client.pairing_code})
+
+    assert dial_emergency_number(phone, number="999")["outcome"] == "emergency"
+
+
+def test_replacement_device_is_not_asked_to_ring_for_the_lost_one(app, owner_client, phone):
+    owner_client.post(f"{phone.path}/commands", json={"kind": "playSound"})
+    new_device_client = DeviceClient(app)
+
+    owner_client.post(f"{phone.path}/replace", json={"code": new_device_client.pairing_code})
+
+    commands = new_device_client.get("/device/commands").json["items"]
+    assert "playSound" not in [command["kind"] for command in commands]

@@ -89,3 +89,7 @@ def test_unknown_battery_is_not_empty(battery_pct, owner_client, phone):
 )
 def test_invalid_field_is_named(field, value, phone):
     assert list(send_telemetry(phone, **{field: value}).json["fields"]) == [field]
+
+
+def test_response_with_a_location_forbids_http_caching(owner_client, phone):
+    assert owner_client.get(phone.path).headers["Cache-Control"] == "no-store"

@@ -8,8 +8,6 @@ from kinline.pagination import PageQuery
 from kinline.realtime import ServerEvent
 from kinline.schemas import Instant, NumberText, Schema
 
-MAX_CALL_SECONDS = 7 * 24 * 60 * 60
-
 
 class CallDetails(Schema):
     direction: CallDirection
@@ -28,7 +26,7 @@ class CallDecisionResponse(Schema):
 
 
 class CallReportRequest(CallDetails):
-    duration_sec: int = Field(default=0, ge=0, le=MAX_CALL_SECONDS)
+    duration_sec: float = Field(default=0, description="Rounded, and clamped to 0 to 7 days.")
     outcome: CallOutcome
     screening_reason: ScreeningReason | None = None
     video: bool = False

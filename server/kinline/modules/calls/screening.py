@@ -2,8 +2,9 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, exists, func, select
 
+from kinline.clock import MAX_CLOCK_SKEW
 from kinline.db import db
 from kinline.modules.calls.models import IS_NOT_REJECTED, CallOutcome, CallRecord
 from kinline.modules.calls.rules import CallDecision, CallFacts, EmergencyPolicy, screen_call
@@ -22,7 +23,17 @@ from kinline.phone_numbers import is_emergency_number
 EMERGENCY_CALLBACK_WINDOW = timedelta(hours=2)
 EMERGENCY_REPEAT_WINDOW = timedelta(hours=1)
 IS_EMERGENCY_DIAL = CallRecord.outcome == CallOutcome.EMERGENCY
-OPENS_CALLBACK_WINDOW = and_(IS_EMERGENCY_DIAL, CallRecord.put_through)
+
+
+def build_callback_condition(instant: datetime) -> ColumnElement[bool]:
+    """True for an emergency dial whose call-back window is open at `instant`."""
+    return and_(
+        IS_EMERGENCY_DIAL,
+        CallRecord.put_through,
+        CallRecord.started_at > instant - EMERGENCY_CALLBACK_WINDOW,
+        # The device may have set its clock back since the dial.
+        CallRecord.started_at <= instant + MAX_CLOCK_SKEW,
+    )
 
 
 def decide_call(phone: ManagedPhone, call: CallRecord, contact: Contact | None) -> CallDecision:
@@ -48,10 +59,7 @@ def _load_call_facts(
         is_allowlisted=list_type == ListType.ALLOWLIST,
         is_screening_exempt=contact is not None and contact.screening_exempt,
         is_screening_suspended=suspended_until is not None and call.started_at < suspended_until,
-        is_callback_window_open=_count_calls_before(
-            call, EMERGENCY_CALLBACK_WINDOW, OPENS_CALLBACK_WINDOW
-        )
-        > 0,
+        is_callback_window_open=_is_callback_window_open(call),
         recent_call_count=_count_repeats(call, timedelta(minutes=settings.repeat_window_min)),
         recent_emergency_dial_count=_count_calls_before(
             call, EMERGENCY_REPEAT_WINDOW, IS_EMERGENCY_DIAL
@@ -67,6 +75,13 @@ def _load_emergency_policy(phone: ManagedPhone) -> EmergencyPolicy:
         subscription_active=config.subscription_active,
         has_caregiver_number=any(account.phone_number for account in list_caregivers(phone.id)),
     )
+
+
+def _is_callback_window_open(call: CallRecord) -> bool:
+    has_dial = exists().where(
+        CallRecord.phone_id == call.phone_id, build_callback_condition(call.started_at)
+    )
+    return bool(db.session.scalar(select(has_dial)))
 
 
 def _count_repeats(call: CallRecord, window: timedelta) -> int:

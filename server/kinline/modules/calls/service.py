@@ -33,6 +33,8 @@ from kinline.modules.phones.events import publish_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
 from kinline.phone_numbers import is_emergency_number, normalize_call_number
 
+MAX_CALL_SECONDS = 7 * 24 * 60 * 60
+
 emergency_dialed = Signal("Sent with the ManagedPhone that is starting an emergency dial.")
 
 
@@ -55,7 +57,8 @@ def report_call(phone: ManagedPhone, call_id: UUID, body: CallReportRequest) -> 
         call = _build_call(phone, call_id, body)
         call.video = body.video
         call.screening_reason = body.screening_reason
-    call.duration_sec = body.duration_sec
+    # A clock change can distort the duration, which is no reason to refuse an emergency dial.
+    call.duration_sec = round(min(max(body.duration_sec, 0), MAX_CALL_SECONDS))
     call.put_through = body.put_through
 
     has_raised_alert = call.outcome == CallOutcome.EMERGENCY

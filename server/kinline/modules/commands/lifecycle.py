@@ -49,6 +49,11 @@ def fail_timed_out_commands() -> None:
     _set_status(CommandStatus.FAILED, _build_timeout_condition())
 
 
+def fail_one_time_commands(phone: ManagedPhone) -> None:
+    """Fail the phone's pending `locate` and `playSound` commands."""
+    _set_status(CommandStatus.FAILED, Command.phone_id == phone.id, Command.sync_version.is_(None))
+
+
 def _build_timeout_condition() -> ColumnElement[bool]:
     """Sync commands never time out: they are offered until the device acknowledges them."""
     return and_(

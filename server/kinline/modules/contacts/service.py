@@ -19,6 +19,8 @@ from kinline.modules.contacts.schemas import (
     ContactUpdateRequest,
     ContactValues,
 )
+from kinline.modules.listed_numbers.models import ListType
+from kinline.modules.listed_numbers.service import find_listed_number
 from kinline.modules.media.models import MediaKind
 from kinline.modules.media.service import check_media_url
 from kinline.modules.phones.authorization import PhoneAccess
@@ -47,19 +49,6 @@ def find_contact_by_number(phone: ManagedPhone, number: str | None) -> Contact |
     return db.session.scalar(
         select(Contact).where(Contact.phone_id == phone.id, Contact.number == number)
     )
-
-
-def check_number_is_unused(
-    phone: ManagedPhone, number: str, *, except_contact_id: UUID | None = None
-) -> None:
-    duplicate = find_contact_by_number(phone, number)
-    if duplicate and duplicate.id != except_contact_id:
-        raise InvalidInputError(
-            f"number belongs to a contact: name={duplicate.name}",
-            code=ErrorCode.NUMBER_DUPLICATE,
-            field="number",
-            params={"name": duplicate.name},
-        )
 
 
 def create_contact(access: PhoneAccess, body: ContactCreateRequest) -> Contact:
@@ -125,9 +114,25 @@ def serialize_contact(contact: Contact, phone: ManagedPhone) -> ContactResponse:
 
 def _validate_input(phone: ManagedPhone, body: ContactInput, *, contact_id: UUID) -> ContactValues:
     number = parse_number(body.number, body.region_code or phone.region_code)
-    check_number_is_unused(phone, number.e164, except_contact_id=contact_id)
+    _check_number_is_unused(phone, number.e164, except_contact_id=contact_id)
+    listed_number = find_listed_number(phone, number.e164)
+    if listed_number and listed_number.list_type == ListType.BLOCKLIST and not body.blocked:
+        raise InvalidInputError(
+            "number is on the blocklist", code=ErrorCode.NUMBER_BLOCKED, field="number"
+        )
     check_media_url(body.photo_url, MediaKind.PHOTO, owner_id=phone.id)
     return ContactValues.from_row(body, number=number.e164, extension=number.extension)
+
+
+def _check_number_is_unused(phone: ManagedPhone, number: str, *, except_contact_id: UUID) -> None:
+    duplicate = find_contact_by_number(phone, number)
+    if duplicate and duplicate.id != except_contact_id:
+        raise InvalidInputError(
+            f"number belongs to a contact: name={duplicate.name}",
+            code=ErrorCode.NUMBER_DUPLICATE,
+            field="number",
+            params={"name": duplicate.name},
+        )
 
 
 def _build_response(

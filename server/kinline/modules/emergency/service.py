@@ -14,7 +14,7 @@ from kinline.modules.emergency.schemas import (
     EmergencyUpdateRequest,
     EmergencyValues,
 )
-from kinline.modules.notifications.service import list_channels
+from kinline.modules.notifications.service import list_reachable_channels
 from kinline.modules.phones.authorization import PhoneAccess
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import list_caregivers
@@ -75,7 +75,7 @@ def serialize_emergency_config(phone: ManagedPhone) -> EmergencyResponse:
     caregivers = [
         EmergencyCaregiver.from_row(
             account,
-            channels=list_channels(account, allow_sms=True, is_urgent=True),
+            channels=list_reachable_channels(account),
             has_phone_number=account.phone_number is not None,
         )
         for account in list_caregivers(phone.id)

@@ -2,13 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import joinedload
 
 from kinline.db import db
 from kinline.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
 from kinline.modules.accounts.service import find_account
 from kinline.modules.accounts.sessions import publish_to_accounts
+from kinline.modules.alerts.models import IS_UNRESOLVED, Alert
+from kinline.modules.alerts.service import publish_alert
 from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import record_audit_event
 from kinline.modules.contacts.models import Contact
@@ -80,6 +82,7 @@ def end_membership(membership: Membership) -> None:
         if membership.role in CAREGIVER_ROLES:
             prune_emergency_recipients(membership.phone)
             _end_sent_invites(membership)
+            _withdraw_acknowledgements(membership)
     publish_membership(membership)
 
 
@@ -101,6 +104,22 @@ def _end_sent_invites(membership: Membership) -> None:
         membership.phone_id, Membership.invited_by_id == membership.account_id, ~IS_ACTIVE_MEMBER
     ):
         end_membership(invite)
+
+
+def _withdraw_acknowledgements(membership: Membership) -> None:
+    """A former caregiver is not handling an alert, so an emergency escalates again."""
+    alerts = db.session.scalars(
+        update(Alert)
+        .where(
+            Alert.phone_id == membership.phone_id,
+            Alert.acknowledged_by == membership.account_id,
+            IS_UNRESOLVED,
+        )
+        .values(acknowledged_by=None, acknowledged_at=None, escalated_at=None)
+        .returning(Alert)
+    ).all()
+    for alert in alerts:
+        publish_alert(alert)
 
 
 def _get_active_membership(access: PhoneAccess, account_id: UUID) -> Membership:

@@ -94,7 +94,21 @@ def register_push_token(auth_session: AuthSession, body: PushTokenRequest) -> No
         run_after_commit(partial(push_gateway.register, PushTarget.from_row(body)))
 
 
+def list_reachable_channels(account: Account) -> list[Channel]:
+    """Return the channels that have a gateway and an address for `account`."""
+    return [
+        channel for channel in Channel if _get_setup_status(account, channel) == ChannelStatus.READY
+    ]
+
+
 def get_channel_status(account: Account, channel: Channel) -> ChannelStatus:
+    status = _get_setup_status(account, channel)
+    if status == ChannelStatus.READY and _has_last_delivery_failed(account, channel):
+        return ChannelStatus.FAILING
+    return status
+
+
+def _get_setup_status(account: Account, channel: Channel) -> ChannelStatus:
     gateways = get_gateways()
     match channel:
         case Channel.PUSH if gateways.push is None:
@@ -105,8 +119,6 @@ def get_channel_status(account: Account, channel: Channel) -> ChannelStatus:
             return ChannelStatus.NO_ADDRESS
         case Channel.SMS if account.phone_number is None:
             return ChannelStatus.NO_ADDRESS
-        case _ if _has_last_delivery_failed(account, channel):
-            return ChannelStatus.FAILING
         case _:
             return ChannelStatus.READY
 

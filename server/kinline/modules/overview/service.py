@@ -6,13 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import func, or_, select
 
-from kinline.clock import MAX_CLOCK_SKEW, get_current_time, get_utc_offset_min
+from kinline.clock import get_current_time, get_utc_offset_min
 from kinline.db import db
 from kinline.modules.accounts.models import Account
 from kinline.modules.activity.service import build_period_condition
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
 from kinline.modules.calls.models import IS_COUNTED_CALL, CallRecord
-from kinline.modules.calls.screening import EMERGENCY_CALLBACK_WINDOW, OPENS_CALLBACK_WINDOW
+from kinline.modules.calls.screening import EMERGENCY_CALLBACK_WINDOW, build_callback_condition
 from kinline.modules.geofences.tracking import find_nearest_geofence, load_geofences_by_phone
 from kinline.modules.overview.schemas import CaregiverPhone, ContactPhone, PhoneResponse
 from kinline.modules.phones.models import (
@@ -104,14 +104,9 @@ def _count_calls_today(phones: list[ManagedPhone]) -> dict[UUID, int]:
 
 
 def _load_callback_deadlines(phone_ids: list[UUID]) -> dict[UUID, datetime]:
-    now = get_current_time()
     rows = db.session.execute(
         select(CallRecord.phone_id, func.max(CallRecord.started_at))
-        .where(
-            CallRecord.phone_id.in_(phone_ids),
-            CallRecord.started_at.between(now - EMERGENCY_CALLBACK_WINDOW, now + MAX_CLOCK_SKEW),
-            OPENS_CALLBACK_WINDOW,
-        )
+        .where(CallRecord.phone_id.in_(phone_ids), build_callback_condition(get_current_time()))
         .group_by(CallRecord.phone_id)
     )
     return {phone_id: dialed_at + EMERGENCY_CALLBACK_WINDOW for phone_id, dialed_at in rows}

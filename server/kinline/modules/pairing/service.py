@@ -7,6 +7,7 @@ from kinline.modules.accounts.service import find_account
 from kinline.modules.accounts.sessions import publish_to_accounts
 from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import apply_changes, record_audit_event
+from kinline.modules.commands.lifecycle import fail_one_time_commands
 from kinline.modules.commands.models import CommandKind
 from kinline.modules.commands.service import queue_full_sync, queue_sync_command
 from kinline.modules.devices.auth import mark_phone_seen
@@ -78,11 +79,14 @@ def replace_device(access: PhoneAccess, code: str) -> None:
     old_device_id = phone.device_id
     phone.device_id = device.id
     phone.number = device.number or phone.number
+    # The region decides which numbers are emergency numbers on the new device's network.
+    phone.region_code = device.region_code
     phone.version += 1
     mark_phone_seen(phone)
     # The new device's first reading then resolves the old one's low-battery alert.
     phone.was_offline = True
     revoke_device(old_device_id)
+    fail_one_time_commands(phone)
     queue_full_sync(phone)
     record_audit_event(access, AuditAction.PHONE_REPLACED, phone.senior_name)
     publish_phone_change(phone.id)

@@ -5,6 +5,8 @@ from kinline.clock import get_current_time
 from kinline.db import db
 from kinline.errors import ErrorCode, InvalidInputError, VersionConflictError, check_version
 from kinline.localization import Language, LocalizedText
+from kinline.modules.alerts.models import AlertKind
+from kinline.modules.alerts.service import resolve_alert_kind
 from kinline.modules.audit.models import AuditAction, AuditEvent
 from kinline.modules.audit.service import apply_changes, record_audit_event
 from kinline.modules.commands.models import CommandKind, SyncStatus
@@ -80,6 +82,7 @@ def serialize_settings(phone: ManagedPhone) -> SettingsResponse:
 
 def _save_values(access: PhoneAccess, settings: PhoneSettings, values: SettingsValues) -> None:
     _check_quiet_hours(values)
+    _rearm_low_battery_alert(access.phone, settings.low_battery_pct, values.low_battery_pct)
     changes = apply_changes(settings, values)
     settings.version += 1
     sync_version = queue_sync_command(access.phone, CommandKind.SYNC_SETTINGS)
@@ -87,6 +90,12 @@ def _save_values(access: PhoneAccess, settings: PhoneSettings, values: SettingsV
     settings.field_sync_versions = settings.field_sync_versions | changed_fields
     if changes:
         record_audit_event(access, AuditAction.SETTINGS_UPDATED, changes=changes)
+
+
+def _rearm_low_battery_alert(phone: ManagedPhone, old_threshold: int, new_threshold: int) -> None:
+    """A threshold lowered below the current level must raise its own alert once it is reached."""
+    if phone.battery_pct is not None and new_threshold < min(old_threshold, phone.battery_pct):
+        resolve_alert_kind(phone, AlertKind.LOW_BATTERY)
 
 
 def _check_quiet_hours(values: SettingsValues) -> None:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, field_validator
 
 from kinline.modules.geofences.schemas import NearestGeofence
 from kinline.modules.phones.models import NetworkType
@@ -10,16 +10,23 @@ from kinline.schemas import Instant, Latitude, Longitude, Schema
 
 
 class TelemetryRequest(Schema):
+    """A reading that is null or negative is unknown."""
+
     phone_id: UUID | None = None
-    battery_pct: int | None = Field(default=None, le=100, description="Null or negative: unknown.")
+    battery_pct: int | None = Field(default=None, le=100)
     charging: bool = False
     network_type: NetworkType | None = None
-    signal_bars: int | None = Field(default=None, ge=0, le=4)
+    signal_bars: int | None = Field(default=None, le=4)
     lat: Latitude | None = None
     lng: Longitude | None = None
-    accuracy_m: float | None = Field(default=None, ge=0, le=20_000_000)
+    accuracy_m: float | None = Field(default=None, le=20_000_000)
     at: Instant
     located_at: Instant | None = Field(default=None, description="By default `at`.")
+
+    @field_validator("battery_pct", "signal_bars", "accuracy_m")
+    @classmethod
+    def drop_negative_reading(cls, reading: float | None) -> float | None:
+        return None if reading is None or reading < 0 else reading
 
 
 class PhoneStatus(Schema):

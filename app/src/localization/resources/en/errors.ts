@@ -31,6 +31,7 @@ export const errors = {
   numberMissingAreaCode: 'Add the area code',
   numberMissingCountryCode: 'Start with + and the country code',
   numberIsEmergency: "That's an emergency number. The phone can always dial it.",
+  numberBlocked: 'This number is blocked. Unblock it in Settings first.',
   numberDuplicate: '{{name}} already has this number',
   contactLimitReached: 'The phone holds {{limit}} contacts. Delete one to make room.',
   itemLimitReached: 'The limit is {{limit}}. Delete one to make room.',

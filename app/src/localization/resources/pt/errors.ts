@@ -31,6 +31,7 @@ export const errors: typeof en.errors = {
   numberMissingAreaCode: 'Acrescente o indicativo da zona',
   numberMissingCountryCode: 'Comece com + e o indicativo do país',
   numberIsEmergency: 'É um número de emergência. O telemóvel pode sempre ligar para ele.',
+  numberBlocked: 'Este número está bloqueado. Desbloqueie-o primeiro nas Definições.',
   numberDuplicate: '{{name}} já tem este número',
   contactLimitReached: 'O telemóvel guarda {{limit}} contactos. Elimine um para ter espaço.',
   itemLimitReached: 'O limite é {{limit}}. Elimine um para ter espaço.',
