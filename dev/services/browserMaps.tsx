@@ -10,6 +10,8 @@ const BrowserMapView = lazy(async () => ({
 }));
 
 export const browserMaps: Maps = {
+  // MapLibre GL JS keeps tiles in memory only.
+  clearTileCache: () => Promise.resolve(),
   loadAssets: () =>
     Promise.resolve({
       worldArchiveUrl: new URL(Asset.fromModule(WORLD_ARCHIVE_ASSET).uri, location.href).href,

@@ -3,7 +3,9 @@ import { expect, test } from '../support/fixtures';
 import { choosePhoto, getField, getVisibleText, pressButton } from '../support/navigation';
 import { getPairingCode, getPhoneButton } from '../support/simulator';
 
-test('a new caregiver registers, pairs a phone and puts a face on it', async ({ openPage }) => {
+test('a new caregiver registers, pairs a phone and adds a contact with a photo', async ({
+  openPage,
+}) => {
   test.slow();
   const email = createEmailAddress();
   const app = await openPage('/');

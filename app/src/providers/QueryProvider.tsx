@@ -8,6 +8,8 @@ import { clearPersistedCache, createPersistOptions } from '@/queries/persistence
 import { createQueryClient } from '@/queries/queryClient';
 import { useAccountId } from '@/stores/session';
 
+import { usePrivateFileCleanup } from './usePrivateFileCleanup';
+
 /** Gives each account its own cache, and deletes it when the account signs out. */
 export function QueryProvider({ children }: PropsWithChildren) {
   const accountId = useAccountId();
@@ -37,6 +39,7 @@ function AccountCache({ accountId, children }: PropsWithChildren<{ accountId: st
 
 /** The first frame then shows cached data, not a skeleton. */
 function RestoredCacheGate({ children }: PropsWithChildren) {
+  usePrivateFileCleanup();
   return useIsRestoring() ? null : children;
 }
 

@@ -98,6 +98,31 @@ test('removal from a phone closes its screens and purges it from storage', async
   );
 });
 
+test('losing a phone deletes the map tiles on disk', async () => {
+  const { api, socket, services, renderApp } = createTestApp();
+  await renderApp();
+  await screen.findByText('Rose');
+  servePhones(api, []);
+
+  await socket.setConnected(true);
+
+  await waitFor(() => expect(services.maps.clearTileCache).toHaveBeenCalled());
+});
+
+test("a caregiver who became a video caller keeps none of the phone's contacts", async () => {
+  const { api, socket, renderScreen } = createTestApp();
+  serveContacts(api, [buildContact()]);
+  await renderScreen('Contacts', { phoneId: PHONE_ID });
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('Leo'));
+  servePhones(api, [
+    { id: PHONE_ID, role: 'contact', seniorName: 'Rose', photoUrl: null, online: true },
+  ]);
+
+  await socket.setConnected(true);
+
+  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).not.toContain('Leo'));
+});
+
 test('a 404 for a phone removes it', async () => {
   const { api, renderScreen } = createTestApp();
   api.failRoute('GET /phones/:phoneId/contacts', 404, { code: 'notFound' });

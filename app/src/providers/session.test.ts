@@ -74,3 +74,13 @@ test('a 401 returns to sign-in with the token and the cache deleted', async () =
   expect(await services.tokenStorage.loadSession()).toBeNull();
   expect(await AsyncStorage.getItem('queryCache')).toBeNull();
 });
+
+test('signing out deletes the media and map tiles on disk', async () => {
+  const { services, renderScreen } = createTestApp();
+  await renderScreen('Tabs', { screen: 'Account' });
+
+  await pressButton('Sign out');
+
+  await waitFor(() => expect(services.files.deleteTemporaryMedia).toHaveBeenCalled());
+  expect(services.maps.clearTileCache).toHaveBeenCalled();
+});

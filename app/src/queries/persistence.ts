@@ -3,7 +3,6 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { Image } from 'expo-image';
 
 import { getSession } from '@/stores/session';
 
@@ -37,12 +36,8 @@ export function createPersistOptions(
   };
 }
 
-export async function clearPersistedCache(): Promise<void> {
-  await Promise.all([
-    AsyncStorage.removeItem(STORAGE_KEY),
-    Image.clearDiskCache(),
-    Image.clearMemoryCache(),
-  ]);
+export function clearPersistedCache(): Promise<void> {
+  return AsyncStorage.removeItem(STORAGE_KEY);
 }
 
 /** Android cannot read back a stored value of more than about 2 MB. */

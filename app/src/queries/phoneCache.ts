@@ -37,7 +37,20 @@ export function storeTelemetry(
   );
 }
 
-/** Deletes everything that the app holds about a phone to which the account has lost access. */
+/** Returns the phones that are gone from `currentPhones`, or on which a caregiver became a contact. */
+export function listLostPhoneIds(
+  previousPhones: PhoneResponse[] = [],
+  currentPhones: PhoneResponse[] = [],
+): string[] {
+  return previousPhones
+    .filter((previous) => {
+      const current = currentPhones.find(({ id }) => id === previous.id);
+      return !current || (isCaregiverPhone(previous) && !isCaregiverPhone(current));
+    })
+    .map(({ id }) => id);
+}
+
+/** Deletes every query about a phone to which the account has lost access. */
 export function removePhoneFromCache(queryClient: QueryClient, phoneId: string): void {
   queryClient.setQueryData<PhoneResponse[]>(queryKeys.phones, (phones) =>
     phones?.filter(({ id }) => id !== phoneId),

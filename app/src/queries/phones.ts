@@ -6,16 +6,15 @@ import { getPhoneSummary, listPhones } from '@/api/generated/phones';
 import type { PairRequest, PhoneResponse, PhoneUpdateRequest } from '@/api/types';
 
 import { PHONE_SCOPE, queryKeys } from './keys';
-import { removePhoneFromCache, storePhone } from './phoneCache';
+import { listLostPhoneIds, removePhoneFromCache, storePhone } from './phoneCache';
 
 const phonesQuery = queryOptions({
   queryKey: queryKeys.phones,
   async queryFn({ client, signal }) {
     const { items: phones } = await listPhones({ signal });
     // Access may have ended while the app was closed and could not receive the event.
-    for (const { id } of client.getQueryData<PhoneResponse[]>(queryKeys.phones) ?? []) {
-      if (!phones.some((phone) => phone.id === id)) removePhoneFromCache(client, id);
-    }
+    const cachedPhones = client.getQueryData<PhoneResponse[]>(queryKeys.phones);
+    listLostPhoneIds(cachedPhones, phones).forEach((id) => removePhoneFromCache(client, id));
     return phones;
   },
 });

@@ -64,6 +64,8 @@ export interface MapViewProps {
 
 export interface Maps {
   loadAssets(): Promise<MapAssets>;
+  /** Cached street tiles reveal where the senior has been. */
+  clearTileCache(): Promise<void>;
   /** Fills its parent. */
   MapView: ComponentType<MapViewProps>;
 }

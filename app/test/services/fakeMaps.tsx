@@ -21,6 +21,7 @@ export function createFakeMaps() {
   }
 
   const maps = {
+    clearTileCache: jest.fn(async () => undefined),
     loadAssets: jest.fn(async () => ({
       worldArchiveUrl: 'file:///world.pmtiles',
       glyphsUrl: 'file:///glyphs/{fontstack}/{range}.pbf',

@@ -31,7 +31,11 @@ export function createFakeServices(socket: FakeSocketServer) {
     dialogs: {
       requestConfirmation: jest.fn(async (_options: ConfirmationOptions): Promise<boolean> => true),
     },
-    files: { createUploadPart: async () => new Blob(), readBytes: async () => new Uint8Array() },
+    files: {
+      deleteTemporaryMedia: jest.fn(),
+      createUploadPart: async () => new Blob(),
+      readBytes: async () => new Uint8Array(),
+    },
     maps: createFakeMaps(),
     notifications: createFakeNotifications(),
     permissions: {

@@ -18,7 +18,11 @@ const HEIC_HEADER = Array.from('\0\0\0\x18ftypheic', (character) => character.ch
 const TRUNCATED_JPEG = [0xff, 0xd8, 0xff, 0xda, 0, 2, 1];
 
 function createFiles(bytes = HEIC_HEADER): Files {
-  return { createUploadPart: jest.fn(), readBytes: async () => Uint8Array.from(bytes) };
+  return {
+    createUploadPart: jest.fn(),
+    deleteTemporaryMedia: jest.fn(),
+    readBytes: async () => Uint8Array.from(bytes),
+  };
 }
 
 function mockImage(width: number, height: number) {

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { nativeFiles } from './nativeFiles';
 
@@ -17,4 +17,15 @@ test("an upload part names the file that React Native's FormData streams", async
     name: 'photo.jpg',
     type: 'application/octet-stream',
   });
+});
+
+test('deleting temporary media removes a picked photo', () => {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  directory.create();
+  const photo = new File(directory, 'photo.jpg');
+  photo.write(Uint8Array.of(1));
+
+  nativeFiles.deleteTemporaryMedia();
+
+  expect(photo.exists).toBe(false);
 });

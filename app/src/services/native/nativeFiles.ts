@@ -1,6 +1,9 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { Files } from '../files';
+
+// Where expo-image-picker, expo-image-manipulator and expo-audio (iOS, Android) write.
+const MEDIA_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator', 'ExpoAudio', 'Audio'];
 
 export const nativeFiles: Files = {
   createUploadPart(uri) {
@@ -10,4 +13,10 @@ export const nativeFiles: Files = {
     return Promise.resolve(part as unknown as Blob);
   },
   readBytes: (uri) => new File(uri).bytes(),
+  deleteTemporaryMedia() {
+    for (const name of MEDIA_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
 };

@@ -1,4 +1,4 @@
-import { OfflineManager, TransformRequestManager } from '@maplibre/maplibre-react-native';
+import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 
 import type { MapAuthorization } from '../maps';
 
@@ -15,10 +15,8 @@ export function authorizeMapRequests({ urlPrefix, token }: MapAuthorization): vo
   });
 }
 
-/** Removes the token, and the cached street tiles, which reveal where the senior has been. */
-export async function clearMapSession(): Promise<void> {
+export function removeMapAuthorization(): void {
   TransformRequestManager.removeHeader(HEADER_ID);
-  await OfflineManager.resetDatabase();
 }
 
 function escapeRegExp(text: string): string {

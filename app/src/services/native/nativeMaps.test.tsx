@@ -111,8 +111,8 @@ test('signing out removes the bearer header', () => {
   expect(TransformRequestManager.removeHeader).toHaveBeenCalledWith(getAddedHeader()?.id);
 });
 
-test('signing out deletes the tile cache, even if no map was shown', () => {
-  setSession(null);
+test('clearing the tile cache resets the database', async () => {
+  await nativeMaps.clearTileCache();
 
   expect(OfflineManager.resetDatabase).toHaveBeenCalled();
 });

@@ -1,13 +1,19 @@
+import { OfflineManager } from '@maplibre/maplibre-react-native';
+
 import { useSessionStore } from '@/stores/session';
 
 import type { Maps } from '../maps';
 import { loadMapAssets } from './nativeMapAssets';
-import { clearMapSession } from './nativeMapSession';
+import { removeMapAuthorization } from './nativeMapSession';
 import { NativeMapView } from './NativeMapView';
 
-// Not in a component: the account can sign out in a launch that never mounted a map.
-useSessionStore.subscribe((state, previousState) => {
-  if (previousState.session && !state.session) void clearMapSession();
+// The header belongs to the process, not to a mounted map.
+useSessionStore.subscribe(({ session }) => {
+  if (!session) removeMapAuthorization();
 });
 
-export const nativeMaps: Maps = { loadAssets: loadMapAssets, MapView: NativeMapView };
+export const nativeMaps: Maps = {
+  loadAssets: loadMapAssets,
+  clearTileCache: () => OfflineManager.resetDatabase(),
+  MapView: NativeMapView,
+};
