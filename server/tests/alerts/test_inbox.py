@@ -1,3 +1,7 @@
+from datetime import timedelta
+
+import pytest
+
 from kinline.pagination import PAGE_SIZE
 from tests.support.alerting import list_active_alert_kinds, list_alerts, send_telemetry
 from tests.support.clients import pair_phone
@@ -33,6 +37,20 @@ def test_read_state_is_per_caregiver(owner_client, comanager_client, alert_path)
 def test_read_all_marks_only_the_alerts_of_a_caregiver(owner_client, contact_client, alert_path):
     contact_client.post("/alerts/read")
     owner_client.post("/alerts/read")
+    owner_client.post("/alerts/read")
+
+    assert list_alerts(owner_client)[0]["readBy"] == [owner_client.account_id]
+
+
+@pytest.mark.parametrize("clock_offset", [timedelta(days=1), timedelta(minutes=-1)])
+def test_read_all_marks_an_alert_raised_since_the_previous_read_all(
+    clock_offset, owner_client, phone, time_machine
+):
+    owner_client.post("/alerts/read")
+    time_machine.shift(clock_offset)
+    dial_emergency_number(phone)
+    time_machine.shift(timedelta(days=1))
+
     owner_client.post("/alerts/read")
 
     assert list_alerts(owner_client)[0]["readBy"] == [owner_client.account_id]

@@ -115,7 +115,7 @@ def test_only_unpaired_devices_are_deleted(app, device_client):
 
 
 def test_sweep_covers_every_batch(owner_client, database, monkeypatch):
-    monkeypatch.setattr(retention, "PARENT_BATCH_SIZE", 2)
+    monkeypatch.setattr(retention, "BATCH_SIZE", 2)
     for _ in range(3):
         pair_phone(owner_client)
 

@@ -157,6 +157,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
     )
     op.create_index(op.f("ix_alerts_acknowledged_by"), "alerts", ["acknowledged_by"], unique=False)
+    op.create_index(op.f("ix_alerts_created_at"), "alerts", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_alerts_phone_id_created_at_id"),
         "alerts",
@@ -236,6 +237,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
     op.create_index(
+        op.f("ix_audit_events_created_at"), "audit_events", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_audit_events_phone_id_created_at_id"),
         "audit_events",
         ["phone_id", "created_at", "id"],
@@ -279,6 +283,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_commands")),
     )
+    op.create_index(op.f("ix_commands_created_at"), "commands", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_commands_phone_id_created_at_id"),
         "commands",
@@ -661,6 +666,13 @@ def upgrade() -> None:
         op.f("ix_call_records_contact_id"), "call_records", ["contact_id"], unique=False
     )
     op.create_index(
+        op.f("ix_call_records_phone_id_account_id_started_at_id"),
+        "call_records",
+        ["phone_id", "account_id", "started_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("account_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_call_records_phone_id_outcome_started_at_id"),
         "call_records",
         ["phone_id", "outcome", "started_at", "id"],
@@ -671,6 +683,9 @@ def upgrade() -> None:
         "call_records",
         ["phone_id", "started_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_call_records_started_at"), "call_records", ["started_at"], unique=False
     )
     op.create_table(
         "deliveries",
@@ -724,6 +739,7 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_deliveries_alert_id"), "deliveries", ["alert_id"], unique=False)
+    op.create_index(op.f("ix_deliveries_created_at"), "deliveries", ["created_at"], unique=False)
     op.create_index(
         "ix_deliveries_pending",
         "deliveries",

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, func, select, true, update
 from sqlalchemy.orm import joinedload
 
-from kinline.clock import get_current_time
+from kinline.clock import MAX_CLOCK_SKEW, get_current_time
 from kinline.db import db
 from kinline.errors import InvalidInputError, NotFoundError
 from kinline.modules.accounts.models import Account
@@ -20,7 +20,9 @@ from kinline.pagination import fetch_page, limit_to_page
 
 def list_alerts(account: Account, query: AlertsQuery) -> AlertListResponse:
     # One page per phone is read from the index and merged, so old alerts are never scanned.
-    phone_ids = _select_phone_ids(account).subquery()
+    phone_ids = (
+        _select_caregiver_memberships(account).with_only_columns(Membership.phone_id).subquery()
+    )
     phone_alert_ids = select(Alert.id).where(Alert.phone_id == phone_ids.c.phone_id)
     if query.resolved is not None:
         phone_alert_ids = phone_alert_ids.where(~IS_UNRESOLVED if query.resolved else IS_UNRESOLVED)
@@ -58,14 +60,20 @@ def mark_alert_read(account: Account, alert: Alert) -> None:
 def mark_all_alerts_read(account: Account) -> None:
     # Without these locks, the update can deadlock a device request that resolves two alerts.
     lock_account_phones(account)
-    db.session.execute(
-        update(Alert)
-        .where(
-            Alert.phone_id.in_(_select_phone_ids(account)), ~Alert.read_by.contains([account.id])
+    for membership in db.session.scalars(_select_caregiver_memberships(account)).all():
+        statement = (
+            update(Alert)
+            .where(Alert.phone_id == membership.phone_id, ~Alert.read_by.contains([account.id]))
+            .values(read_by=func.array_append(Alert.read_by, account.id))
+            .execution_options(synchronize_session=False)
         )
-        .values(read_by=func.array_append(Alert.read_by, account.id))
-        .execution_options(synchronize_session=False)
-    )
+        if membership.alerts_read_at:
+            # The host that raised an alert since then may have a slower clock.
+            statement = statement.where(
+                Alert.created_at >= membership.alerts_read_at - MAX_CLOCK_SKEW
+            )
+        db.session.execute(statement)
+        membership.alerts_read_at = get_current_time()
 
 
 def acknowledge_alert(account: Account, alert: Alert) -> None:
@@ -87,7 +95,5 @@ def resolve_emergency_alert(account: Account, alert: Alert) -> None:
         publish_alert(alert)
 
 
-def _select_phone_ids(account: Account) -> Select[UUID]:
-    return select(Membership.phone_id).where(
-        Membership.account_id == account.id, IS_ACTIVE_CAREGIVER
-    )
+def _select_caregiver_memberships(account: Account) -> Select[Membership]:
+    return select(Membership).where(Membership.account_id == account.id, IS_ACTIVE_CAREGIVER)

@@ -38,7 +38,7 @@ class Alert(Base):
     id: Mapped[UuidPrimaryKey]
     phone_id: Mapped[PhoneForeignKey]
     kind: Mapped[AlertKind]
-    created_at: Mapped[CreationTime]
+    created_at: Mapped[CreationTime] = mapped_column(index=True)
     # The time of the cause: the dial, the reading, the fix or the phone's last request.
     occurred_at: Mapped[CreationTime]
     battery_pct: Mapped[int | None]

@@ -53,6 +53,6 @@ class AuditEvent(Base):
     # The name of the item at the time of the edit.
     subject: Mapped[str | None]
     changes: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
-    created_at: Mapped[CreationTime]
+    created_at: Mapped[CreationTime] = mapped_column(index=True)
 
     actor: Mapped[Account | None] = relationship(lazy="joined")

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, and_, or_
+from sqlalchemy import ForeignKey, Index, and_, or_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinline.db import Base
@@ -59,6 +59,14 @@ class CallRecord(Base):
     __table_args__ = (
         Index(None, "phone_id", "started_at", "id"),
         Index(None, "phone_id", "outcome", "started_at", "id"),
+        Index(
+            None,
+            "phone_id",
+            "account_id",
+            "started_at",
+            "id",
+            postgresql_where=text("account_id IS NOT NULL"),
+        ),
     )
 
     # The device chooses `id`, so it is unique per phone only.
@@ -73,7 +81,7 @@ class CallRecord(Base):
     # The caller of a video call.
     account_id: Mapped[OptionalAccountForeignKey]
     video: Mapped[bool] = mapped_column(default=False)
-    started_at: Mapped[datetime]
+    started_at: Mapped[datetime] = mapped_column(index=True)
     duration_sec: Mapped[int] = mapped_column(default=0)
     # None while a connected call has not ended.
     outcome: Mapped[CallOutcome | None]

@@ -48,7 +48,7 @@ class Command(Base):
     kind: Mapped[CommandKind]
     status: Mapped[CommandStatus] = mapped_column(default=CommandStatus.QUEUED)
     sync_version: Mapped[int | None]
-    created_at: Mapped[CreationTime]
+    created_at: Mapped[CreationTime] = mapped_column(index=True)
 
 
 class SyncState(Base):

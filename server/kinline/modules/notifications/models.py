@@ -68,6 +68,6 @@ class Delivery(Base):
     status: Mapped[DeliveryStatus] = mapped_column(default=DeliveryStatus.PENDING)
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[CreationTime]
-    created_at: Mapped[CreationTime]
+    created_at: Mapped[CreationTime] = mapped_column(index=True)
 
     account: Mapped[Account] = relationship(lazy="joined", innerjoin=True)

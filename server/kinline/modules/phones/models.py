@@ -127,6 +127,8 @@ class Membership(Base):
     invite_email: Mapped[str]
     invited_by_id: Mapped[OptionalAccountForeignKey]
     invite_expires_at: Mapped[datetime | None]
+    # When the account last marked all alerts as read. The next time skips the older ones.
+    alerts_read_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
 
     phone: Mapped[ManagedPhone] = relationship()
