@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, Select, delete, select
+from sqlalchemy import ColumnElement, Select, bindparam, delete, select
 
 from kinline.clock import get_current_time
 from kinline.context import get_config
@@ -15,6 +15,7 @@ from kinline.realtime import ServerEvent, disconnect_room, publish_event
 
 SESSION_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"
+IS_LIVE_SESSION = AuthSession.expires_at > bindparam("now", callable_=get_current_time)
 
 
 def create_auth_session(account: Account) -> AuthSession:
@@ -67,9 +68,7 @@ def publish_to_session(auth_session_id: UUID, event: ServerEvent) -> None:
 def publish_to_accounts(account_ids: list[UUID] | Select[UUID | None], event: ServerEvent) -> None:
     """Address each live session, so a revoked one gets nothing even if its socket stayed open."""
     auth_session_ids = db.session.scalars(
-        select(AuthSession.id).where(
-            AuthSession.account_id.in_(account_ids), AuthSession.expires_at > get_current_time()
-        )
+        select(AuthSession.id).where(AuthSession.account_id.in_(account_ids), IS_LIVE_SESSION)
     )
     publish_event(map(get_session_room, auth_session_ids), event)
 

@@ -1,6 +1,9 @@
 """Raises and resolves alerts. Callers hold the phone's row lock."""
 
-from sqlalchemy import update
+from collections.abc import Container, Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
 
 from kinline.clock import get_current_time
 from kinline.db import db
@@ -9,40 +12,61 @@ from kinline.modules.alerts.messages import build_notification_content
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
 from kinline.modules.alerts.schemas import AlertEvent, AlertResponse
 from kinline.modules.notifications.service import build_deliveries, queue_deliveries
-from kinline.modules.phones.events import publish_to_caregivers
+from kinline.modules.phones.events import publish_batch_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
+from kinline.modules.phones.service import load_caregivers_by_phone
+
+SELECT_UNRESOLVED_ALERT = select(Alert).where(
+    Alert.phone_id == bindparam("phone_id"), Alert.kind == bindparam("kind"), IS_UNRESOLVED
+)
 
 
-def raise_alert(alert: Alert, recipients: list[Account], *, allow_sms: bool = False) -> None:
+def raise_alert(alert: Alert, recipients: list[Account]) -> None:
     """Write `alert` and its deliveries in the current transaction."""
-    db.session.add(alert)
-    db.session.flush()
-    notify_recipients(alert, recipients, allow_sms=allow_sms)
+    _notify_recipients([alert], {alert.phone.id: recipients})
 
 
-def notify_recipients(alert: Alert, recipients: list[Account], *, allow_sms: bool) -> None:
-    deliveries = []
-    for account in recipients:
-        content = build_notification_content(alert, account.language)
-        deliveries += build_deliveries(account, content, allow_sms=allow_sms)
-    queue_deliveries(deliveries)
-    publish_alert(alert)
+def notify_caregivers(alerts: Sequence[Alert], sms_phone_ids: Container[UUID] = ()) -> None:
+    """Write `alerts`, and their deliveries to every caregiver, in the current transaction.
+
+    An alert goes by SMS too if it is an emergency, or if its phone is in `sms_phone_ids`.
+    """
+    caregivers_by_phone = load_caregivers_by_phone([alert.phone.id for alert in alerts])
+    _notify_recipients(alerts, caregivers_by_phone, sms_phone_ids)
 
 
 def resolve_alert_kind(phone: ManagedPhone, kind: AlertKind) -> None:
-    alert = db.session.scalar(
-        update(Alert)
-        .where(Alert.phone_id == phone.id, Alert.kind == kind, IS_UNRESOLVED)
-        .values(resolved_at=get_current_time())
-        .returning(Alert)
-    )
-    if alert:
+    if alert := db.session.scalar(SELECT_UNRESOLVED_ALERT, {"phone_id": phone.id, "kind": kind}):
+        alert.resolved_at = get_current_time()
         publish_alert(alert)
 
 
 def publish_alert(alert: Alert) -> None:
-    publish_to_caregivers(alert.phone_id, AlertEvent.from_row(serialize_alert(alert)))
+    _publish_alerts([alert])
 
 
 def serialize_alert(alert: Alert) -> AlertResponse:
     return AlertResponse.from_row(alert, senior_name=alert.phone.senior_name)
+
+
+def _notify_recipients(
+    alerts: Sequence[Alert],
+    recipients_by_phone: Mapping[UUID, list[Account]],
+    sms_phone_ids: Container[UUID] = (),
+) -> None:
+    db.session.add_all(alerts)
+    db.session.flush()
+    deliveries = []
+    for alert in alerts:
+        allow_sms = alert.phone_id in sms_phone_ids
+        for account in recipients_by_phone[alert.phone_id]:
+            content = build_notification_content(alert, account.language)
+            deliveries += build_deliveries(account, content, allow_sms=allow_sms)
+    queue_deliveries(deliveries)
+    _publish_alerts(alerts)
+
+
+def _publish_alerts(alerts: Sequence[Alert]) -> None:
+    publish_batch_to_caregivers(
+        [(alert.phone_id, AlertEvent.from_row(serialize_alert(alert))) for alert in alerts]
+    )

@@ -1,13 +1,14 @@
 from datetime import timedelta
 
 from sqlalchemy import and_, select
+from sqlalchemy.orm import joinedload
 
 from kinline.clock import get_current_time
-from kinline.db import commit_transaction, db
+from kinline.db import db
 from kinline.jobs import schedule_task
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
-from kinline.modules.alerts.service import notify_recipients
-from kinline.modules.phones.service import list_caregivers, lock_phone
+from kinline.modules.alerts.service import notify_caregivers
+from kinline.modules.phones.service import lock_phones_in_batches
 
 ESCALATION_DELAY = timedelta(minutes=5)
 
@@ -23,12 +24,11 @@ def escalate_emergency_alerts() -> None:
         Alert.escalated_at.is_(None),
         Alert.created_at <= now - ESCALATION_DELAY,
     )
-    for phone_id in db.session.scalars(select(Alert.phone_id).where(is_due).distinct()).all():
-        # Every writer locks the phone before its alerts; the opposite order can deadlock.
-        lock_phone(phone_id)
-        for alert in db.session.scalars(
-            select(Alert).where(Alert.phone_id == phone_id, is_due)
-        ).all():
+    due_phone_ids = db.session.scalars(select(Alert.phone_id).where(is_due).distinct()).all()
+    # Every writer locks the phone before its alerts; the opposite order can deadlock.
+    for phone_ids in lock_phones_in_batches(due_phone_ids):
+        statement = select(Alert).where(Alert.phone_id.in_(phone_ids), is_due)
+        alerts = db.session.scalars(statement.options(joinedload(Alert.phone))).all()
+        for alert in alerts:
             alert.escalated_at = now
-            notify_recipients(alert, list_caregivers(phone_id), allow_sms=True)
-        commit_transaction()
+        notify_caregivers(alerts)

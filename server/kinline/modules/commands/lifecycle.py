@@ -1,30 +1,38 @@
 """Moves commands from queued to delivered to applied or failed, and never backwards."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, func, select, update
 
 from kinline.clock import get_current_time
 from kinline.db import db
 from kinline.modules.commands.models import UNACKNOWLEDGED_STATUSES, Command, CommandStatus
 from kinline.modules.commands.schemas import CommandEvent, CommandResponse
 from kinline.modules.commands.service import get_sync_state
-from kinline.modules.phones.events import publish_to_caregivers
+from kinline.modules.phones.events import publish_batch_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import get_phone_row
 
 COMMAND_TIMEOUT = timedelta(minutes=5)
 IS_UNACKNOWLEDGED = Command.status.in_(UNACKNOWLEDGED_STATUSES)
+TIMEOUT_CUTOFF: BindParameter[datetime] = bindparam(
+    "cutoff", callable_=lambda: get_current_time() - COMMAND_TIMEOUT
+)
+# Sync commands never time out: they are offered until the device acknowledges them.
+IS_TIMED_OUT = and_(Command.sync_version.is_(None), Command.created_at <= TIMEOUT_CUTOFF)
+IS_PENDING = and_(IS_UNACKNOWLEDGED, ~IS_TIMED_OUT)
+COUNT_PENDING_COMMANDS = select(func.count()).where(
+    Command.phone_id == bindparam("phone_id"), IS_PENDING
+)
 
 
 def count_pending_commands(phone: ManagedPhone) -> int:
-    statement = select(func.count()).where(_build_pending_condition(phone))
-    return db.session.execute(statement).scalar_one()
+    return db.session.execute(COUNT_PENDING_COMMANDS, {"phone_id": phone.id}).scalar_one()
 
 
 def deliver_commands(phone: ManagedPhone) -> list[CommandResponse]:
-    is_pending = _build_pending_condition(phone)
+    is_pending = and_(Command.phone_id == phone.id, IS_PENDING)
     _set_status(CommandStatus.DELIVERED, is_pending, Command.status == CommandStatus.QUEUED)
     commands = db.session.scalars(select(Command).where(is_pending).order_by(Command.created_at))
     return [CommandResponse.from_row(command) for command in commands]
@@ -46,23 +54,12 @@ def acknowledge_command(phone: ManagedPhone, command_id: UUID, status: CommandSt
 
 
 def fail_timed_out_commands() -> None:
-    _set_status(CommandStatus.FAILED, _build_timeout_condition())
+    _set_status(CommandStatus.FAILED, IS_TIMED_OUT)
 
 
 def fail_one_time_commands(phone: ManagedPhone) -> None:
     """Fail the phone's pending `locate` and `playSound` commands."""
     _set_status(CommandStatus.FAILED, Command.phone_id == phone.id, Command.sync_version.is_(None))
-
-
-def _build_timeout_condition() -> ColumnElement[bool]:
-    """Sync commands never time out: they are offered until the device acknowledges them."""
-    return and_(
-        Command.sync_version.is_(None), Command.created_at <= get_current_time() - COMMAND_TIMEOUT
-    )
-
-
-def _build_pending_condition(phone: ManagedPhone) -> ColumnElement[bool]:
-    return and_(Command.phone_id == phone.id, IS_UNACKNOWLEDGED, ~_build_timeout_condition())
 
 
 def _set_status(status: CommandStatus, *conditions: ColumnElement[bool]) -> None:
@@ -72,5 +69,6 @@ def _set_status(status: CommandStatus, *conditions: ColumnElement[bool]) -> None
         .values(status=status)
         .returning(Command)
     ).all()
-    for command in commands:
-        publish_to_caregivers(command.phone_id, CommandEvent.from_row(command))
+    publish_batch_to_caregivers(
+        [(command.phone_id, CommandEvent.from_row(command)) for command in commands]
+    )

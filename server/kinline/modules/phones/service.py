@@ -1,10 +1,12 @@
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
 from typing import Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import joinedload
 
-from kinline.db import db
+from kinline.db import commit_transaction, db
 from kinline.errors import ErrorCode, InvalidInputError, NotFoundError
 from kinline.modules.accounts.models import Account
 from kinline.modules.phones.models import (
@@ -13,6 +15,9 @@ from kinline.modules.phones.models import (
     ManagedPhone,
     Membership,
 )
+
+# A request for a phone in a sweep's batch waits until the whole batch commits.
+LOCK_BATCH_SIZE = 50
 
 
 class _PhoneRow(Protocol):
@@ -30,6 +35,23 @@ def lock_phone(phone_id: UUID) -> ManagedPhone:
     if phone is None:
         raise NotFoundError(f"phone not found: id={phone_id}")
     return phone
+
+
+def lock_phones_in_batches(phone_ids: Sequence[UUID]) -> Iterator[Sequence[UUID]]:
+    """Yield the ids of a batch of locked phones, and commit after each batch.
+
+    A phone that is already locked comes last and alone, so that no lock is held during a wait.
+    """
+    skipped_ids: list[UUID] = []
+    for index in range(0, len(phone_ids), LOCK_BATCH_SIZE):
+        batch_ids = phone_ids[index : index + LOCK_BATCH_SIZE]
+        locked_ids = _lock_phones(batch_ids, skip_locked=True)
+        skipped_ids += [phone_id for phone_id in batch_ids if phone_id not in locked_ids]
+        yield locked_ids
+        commit_transaction()
+    for phone_id in skipped_ids:
+        yield _lock_phones([phone_id], skip_locked=False)
+        commit_transaction()
 
 
 def lock_account_phones(account: Account) -> None:
@@ -86,10 +108,24 @@ def check_row_limit(
 
 
 def list_caregivers(phone_id: UUID) -> list[Account]:
+    return load_caregivers_by_phone([phone_id])[phone_id]
+
+
+def load_caregivers_by_phone(phone_ids: list[UUID]) -> defaultdict[UUID, list[Account]]:
     statement = (
-        select(Account)
-        .join(Membership, Membership.account_id == Account.id)
-        .where(Membership.phone_id == phone_id, IS_ACTIVE_CAREGIVER)
+        select(Membership.phone_id, Account)
+        .join(Membership.account)
+        .where(Membership.phone_id.in_(phone_ids), IS_ACTIVE_CAREGIVER)
         .order_by(Membership.created_at)
     )
-    return list(db.session.scalars(statement))
+    caregivers_by_phone = defaultdict(list)
+    for phone_id, account in db.session.execute(statement):
+        caregivers_by_phone[phone_id].append(account)
+    return caregivers_by_phone
+
+
+def _lock_phones(phone_ids: Sequence[UUID], *, skip_locked: bool) -> Sequence[UUID]:
+    statement = select(ManagedPhone.id).where(ManagedPhone.id.in_(phone_ids))
+    return db.session.scalars(
+        statement.with_for_update(key_share=True, skip_locked=skip_locked)
+    ).all()

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from kinline.clock import MAX_CLOCK_SKEW, get_current_time
 from kinline.db import db
-from kinline.modules.phones.events import ChangedResource, ChangeEvent, publish_to_caregivers
+from kinline.modules.phones.events import ChangedResource, ChangeEvent, publish_batch_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import get_phone_row
 from kinline.modules.reminders.models import OccurrenceStatus, Reminder
@@ -56,10 +56,11 @@ def check_occurrences(reminder: Reminder, phone: ManagedPhone, cutoff: datetime)
         reminder.active = False
 
 
-def publish_reminders_change(phone_id: UUID) -> None:
-    publish_to_caregivers(
-        phone_id, ChangeEvent(phone_id=phone_id, resource=ChangedResource.REMINDERS)
-    )
+def publish_reminders_change(*phone_ids: UUID) -> None:
+    events = [
+        ChangeEvent(phone_id=phone_id, resource=ChangedResource.REMINDERS) for phone_id in phone_ids
+    ]
+    publish_batch_to_caregivers([(event.phone_id, event) for event in events])
 
 
 def _record_status(reminder: Reminder, occurrence_at: datetime, status: OccurrenceStatus) -> None:

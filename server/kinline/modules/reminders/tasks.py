@@ -26,6 +26,5 @@ def check_reminder_occurrences() -> None:
     while rows := db.session.execute(statement).all():
         for reminder, phone in rows:
             check_occurrences(reminder, phone, cutoff)
-        for phone_id in {phone.id for _, phone in rows}:
-            publish_reminders_change(phone_id)
+        publish_reminders_change(*{phone.id for _, phone in rows})
         commit_transaction()
