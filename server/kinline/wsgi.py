@@ -1,5 +1,6 @@
 """Production entry of the API: `gunicorn --config python:kinline.gunicorn_config`."""
 
+import gevent
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from kinline.api_loops import start_api_loops
@@ -7,6 +8,9 @@ from kinline.config import Config
 from kinline.production import create_production_app
 from kinline.request_logs import init_request_logs
 from kinline.websocket_limits import limit_websockets
+
+# This debugging aid keeps the stack that spawned each greenlet: 4 KB for each socket.
+gevent.config.track_greenlet_tree = False
 
 flask_app = create_production_app()
 init_request_logs(flask_app)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from apiflask import HTTPTokenAuth
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinline.clock import get_current_time
 from kinline.db import db
@@ -17,6 +17,14 @@ from kinline.modules.devices.models import Device
 from kinline.modules.devices.service import hash_device_token
 from kinline.modules.phones.events import publish_phone_change
 from kinline.modules.phones.models import ManagedPhone
+
+# Every device request runs these, and building a statement costs as much as running it.
+SELECT_DEVICE_ID = select(Device.id).where(Device.token_hash == bindparam("token_hash"))
+LOCK_DEVICE_PHONE = (
+    select(ManagedPhone)
+    .where(ManagedPhone.device_id == SELECT_DEVICE_ID.scalar_subquery())
+    .with_for_update(key_share=True)
+)
 
 
 @dataclass(frozen=True)
@@ -32,14 +40,10 @@ Principal = AuthSession | DeviceIdentity
 
 def authenticate_device(token: str) -> DeviceIdentity:
     """Identify the device. For a paired one, also lock the phone and set `last_seen_at`."""
-    select_device_id = select(Device.id).where(Device.token_hash == hash_device_token(token))
-    phone = db.session.scalar(
-        select(ManagedPhone)
-        .where(ManagedPhone.device_id == select_device_id.scalar_subquery())
-        .with_for_update(key_share=True)
-    )
+    parameters = {"token_hash": hash_device_token(token)}
+    phone = db.session.scalar(LOCK_DEVICE_PHONE, parameters)
     if phone is None:
-        device_id = db.session.scalar(select_device_id)
+        device_id = db.session.scalar(SELECT_DEVICE_ID, parameters)
         if device_id is None:
             raise UnauthenticatedError("device token is missing, unknown or revoked")
         return DeviceIdentity(device_id, None)

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinline.db import db
 from kinline.modules.alerts.models import Alert, AlertKind
@@ -14,15 +14,20 @@ from kinline.modules.geofences.schemas import NearestGeofence
 from kinline.modules.phones.models import GeofenceState, ManagedPhone
 from kinline.modules.phones.service import list_caregivers
 
+SELECT_GEOFENCES = (
+    select(Geofence)
+    .where(Geofence.phone_id.in_(bindparam("phone_ids")))
+    .order_by(Geofence.created_at)
+)
+
 
 def load_geofences(phone: ManagedPhone) -> list[Geofence]:
     return load_geofences_by_phone([phone.id])[phone.id]
 
 
 def load_geofences_by_phone(phone_ids: list[UUID]) -> defaultdict[UUID, list[Geofence]]:
-    statement = select(Geofence).where(Geofence.phone_id.in_(phone_ids))
     geofences_by_phone = defaultdict(list)
-    for geofence in db.session.scalars(statement.order_by(Geofence.created_at)):
+    for geofence in db.session.scalars(SELECT_GEOFENCES, {"phone_ids": phone_ids}):
         geofences_by_phone[geofence.phone_id].append(geofence)
     return geofences_by_phone
 

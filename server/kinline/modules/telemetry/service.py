@@ -2,7 +2,7 @@ from datetime import datetime
 from functools import partial
 
 from kinline.clock import get_current_time
-from kinline.db import run_after_commit
+from kinline.db import db, run_after_commit
 from kinline.errors import ForbiddenError
 from kinline.modules.alerts.models import AlertKind
 from kinline.modules.alerts.service import resolve_alert_kind
@@ -10,15 +10,22 @@ from kinline.modules.geofences.tracking import find_nearest_geofence, handle_new
 from kinline.modules.monitoring.tasks import check_low_battery
 from kinline.modules.phones.events import publish_to_caregivers
 from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
+from kinline.modules.settings.models import MAX_LOW_BATTERY_PCT
 from kinline.modules.settings.service import get_settings
-from kinline.modules.telemetry.rules import is_valid_fix, should_rearm_low_battery
+from kinline.modules.telemetry.rules import REARM_MARGIN_PCT, is_valid_fix, should_rearm_low_battery
 from kinline.modules.telemetry.schemas import TelemetryEvent, TelemetryRequest
 
 
 def record_telemetry(phone: ManagedPhone, body: TelemetryRequest) -> None:
-    """The reading and the fix have their own timestamps; neither replaces a newer one."""
     if body.phone_id not in (None, phone.id):
         raise ForbiddenError(f"phoneId does not belong to the token: phoneId={body.phone_id}")
+    # No query here reads the phone's row, and autoflush would update it before each one.
+    with db.session.no_autoflush:
+        _apply_telemetry(phone, body)
+
+
+def _apply_telemetry(phone: ManagedPhone, body: TelemetryRequest) -> None:
+    """The reading and the fix have their own timestamps; neither replaces a newer one."""
     now = get_current_time()
     measured_at = min(body.at, now)
     located_at = min(body.located_at or measured_at, now)
@@ -56,7 +63,11 @@ def _store_reading(phone: ManagedPhone, body: TelemetryRequest, measured_at: dat
 
 
 def _check_battery(phone: ManagedPhone, battery_pct: int, *, charging: bool) -> None:
-    threshold_pct = get_settings(phone).low_battery_pct
+    # Every allowed threshold treats a reading this high alike, so the settings need no query.
+    is_above_every_threshold = battery_pct > MAX_LOW_BATTERY_PCT + REARM_MARGIN_PCT
+    threshold_pct = (
+        MAX_LOW_BATTERY_PCT if is_above_every_threshold else get_settings(phone).low_battery_pct
+    )
     if battery_pct <= threshold_pct:
         run_after_commit(partial(check_low_battery.delay, phone.id))
     # Re-arming depends on this very reading, which the next may replace before a task runs.
