@@ -24,6 +24,10 @@ logconfig_dict = LOGGING_CONFIG
 
 
 def on_starting(_arbiter: object) -> None:
+    raise_open_file_limit()
+
+
+def raise_open_file_limit() -> None:
     """Raise the soft limit on file descriptors, which is 1,024 by default."""
     _, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     resource.setrlimit(resource.RLIMIT_NOFILE, (min(MAX_OPEN_FILE_COUNT, hard_limit), hard_limit))

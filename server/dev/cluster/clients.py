@@ -54,6 +54,10 @@ class Family:
 
 def request_email_code(client: ApiClient, smtp_sink: SmtpSink, email: str) -> str:
     client.request_json("POST", "/auth/code", {"email": email})
+    return read_email_code(smtp_sink, email)
+
+
+def read_email_code(smtp_sink: SmtpSink, email: str) -> str:
     return str(re.findall(r"\b\d{6}\b", smtp_sink.list_texts(email)[-1])[0])
 
 

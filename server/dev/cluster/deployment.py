@@ -41,11 +41,12 @@ class Deployment:
     webhook_sink: WebhookSink
     exit_stack: ExitStack
 
-    def start_api(self, **variables: str) -> ApiInstance:
+    def start_api(self, *arguments: str, **variables: str) -> ApiInstance:
+        """`arguments` go to gunicorn, and `variables` into its environment."""
         port = find_free_port()
         url = f"http://{LOOPBACK_HOST}:{port}"
         process = self._create_process(
-            f"api-{port}", *API_COMMAND, f"--bind={LOOPBACK_HOST}:{port}", **variables
+            f"api-{port}", *API_COMMAND, f"--bind={LOOPBACK_HOST}:{port}", *arguments, **variables
         )
         process.is_ready = lambda: _is_live(url)
         return ApiInstance(url, self.exit_stack.enter_context(process))

@@ -2,6 +2,7 @@
 
 import json
 import time
+from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -21,15 +22,16 @@ from dev.cluster.process import LOOPBACK_HOST, find_free_port
 class SmtpSink:
     def __init__(self) -> None:
         self.port = find_free_port()
-        self._messages: list[EmailMessage] = []
+        self._messages_by_recipient: defaultdict[str, list[EmailMessage]] = defaultdict(list)
 
     async def handle_DATA(self, _server: SMTP, _session: Session, envelope: Envelope) -> str:  # noqa: N802
         content = envelope.original_content or b""
-        self._messages.append(message_from_bytes(content, policy=policy.default))
+        message = message_from_bytes(content, policy=policy.default)
+        self._messages_by_recipient[message["To"]].append(message)
         return "250 OK"
 
     def list_messages(self, to: str) -> list[EmailMessage]:
-        return [message for message in self._messages if message["To"] == to]
+        return list(self._messages_by_recipient[to])
 
     def list_texts(self, to: str) -> list[str]:
         """Return the plain-text bodies that were sent to `to`, oldest first."""
@@ -54,9 +56,13 @@ class WebhookSink(ThreadingHTTPServer):
         self.requests: list[WebhookRequest] = []
         self.response_status = HTTPStatus.NO_CONTENT
 
+    def list_requests(self, **expected_fields: str) -> list[WebhookRequest]:
+        return [
+            request for request in self.requests if expected_fields.items() <= request.body.items()
+        ]
+
     def list_bodies(self, **expected_fields: str) -> list[dict[str, Any]]:
-        bodies = (request.body for request in self.requests)
-        return [body for body in bodies if expected_fields.items() <= body.items()]
+        return [request.body for request in self.list_requests(**expected_fields)]
 
 
 class _WebhookHandler(BaseHTTPRequestHandler):
