@@ -9,7 +9,7 @@ from threading import BoundedSemaphore
 from uuid import UUID
 
 import structlog
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, select
 
 from kinline.clock import get_current_time
 from kinline.context import get_gateways
@@ -18,6 +18,7 @@ from kinline.emails import render_email
 from kinline.gateways.push import PushAlert, PushTarget
 from kinline.gateways.sms import SmsMessage
 from kinline.modules.accounts.models import AuthSession
+from kinline.modules.accounts.sessions import IS_LIVE_SESSION
 from kinline.modules.notifications.models import Channel, Delivery, DeliveryStatus, PushToken
 from kinline.modules.phones.models import IS_ACTIVE_CAREGIVER, Membership
 
@@ -27,6 +28,11 @@ FIRST_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 300
 MAX_URGENT_RETRY_DELAY_SECONDS = 30
 RETRY_PERIOD = timedelta(hours=24)
+SELECT_PUSH_TOKENS = (
+    select(PushToken)
+    .join(AuthSession)
+    .where(AuthSession.account_id == bindparam("account_id"), IS_LIVE_SESSION)
+)
 
 logger = structlog.get_logger()
 _sender_slots = {channel: BoundedSemaphore(MAX_SENDERS_PER_CHANNEL) for channel in Channel}
@@ -61,11 +67,7 @@ def get_retry_delay(failed_attempt_count: int, *, is_urgent: bool) -> timedelta:
 
 
 def list_push_targets(account_id: UUID) -> list[PushTarget]:
-    push_tokens = db.session.scalars(
-        select(PushToken)
-        .join(AuthSession)
-        .where(AuthSession.account_id == account_id, AuthSession.expires_at > get_current_time())
-    )
+    push_tokens = db.session.scalars(SELECT_PUSH_TOKENS, {"account_id": account_id})
     return [PushTarget.from_row(push_token) for push_token in push_tokens]
 
 
