@@ -8,7 +8,7 @@ from dev.seed.builders import (
     add_reminder,
     change_settings,
 )
-from dev.seed.history import add_call_history, add_resolved_alert
+from dev.seed.history import add_call_history, add_recent_video_call, add_resolved_alert
 from kinline.db import commit_transaction
 from kinline.modules.accounts.models import Account
 from kinline.modules.accounts.passwords import hash_password
@@ -46,9 +46,10 @@ def _seed_rose(*, owner: Account, comanager: Account, video_caller: Account) -> 
     access = add_phone(owner, "Rose", registration)
     comanager_access = add_member(access, comanager)
 
-    add_contact(access, "Maya", MAYA_NUMBER, video_allowed=True)
+    maya = add_contact(access, "Maya", MAYA_NUMBER, video_allowed=True)
     add_contact(access, "Daniel", DANIEL_NUMBER)
-    add_member(access, video_caller, add_contact(access, "Leo", "+12025550133", video_allowed=True))
+    leo = add_contact(access, "Leo", "+12025550133", video_allowed=True)
+    add_member(access, video_caller, leo)
     add_contact(access, "June", "+358412345601")
     add_contact(comanager_access, "Priya", "+358412345602")
     add_contact(access, "Sam", "+358412345603")
@@ -93,6 +94,8 @@ def _seed_rose(*, owner: Account, comanager: Account, video_caller: Account) -> 
     change_settings(comanager_access, ring_volume=9)
 
     add_call_history(access.phone, max_daily_calls=7, unknown_number="+358412345699")
+    add_recent_video_call(access.phone, maya, owner, elapsed_fraction=0.7)
+    add_recent_video_call(access.phone, leo, video_caller, elapsed_fraction=0.9)
     add_resolved_alert(access.phone, AlertKind.OFFLINE, days_ago=2)
     add_resolved_alert(access.phone, AlertKind.LOW_BATTERY, days_ago=5)
 

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from kinline.clock import get_current_time
 from kinline.db import db
+from kinline.modules.accounts.models import Account
 from kinline.modules.alerts.models import Alert, AlertKind
 from kinline.modules.calls.models import (
     REJECTED_OUTCOME_BY_REASON,
@@ -28,7 +29,7 @@ def add_call_history(phone: ManagedPhone, *, max_daily_calls: int, unknown_numbe
     weights = [1 / rank for rank in range(1, len(contacts) + 1)]
     phone.paired_at = phone.get_day_start(HISTORY_DAY_COUNT)
 
-    calls = _build_recent_calls(phone, contacts[0])
+    calls = []
     for days_ago in range(HISTORY_DAY_COUNT):
         day_start = phone.get_day_start(days_ago)
         for contact in random.choices(contacts, weights, k=random.randint(1, max_daily_calls)):
@@ -51,6 +52,27 @@ def add_call_history(phone: ManagedPhone, *, max_daily_calls: int, unknown_numbe
             db.session.add(call)
 
 
+def add_recent_video_call(
+    phone: ManagedPhone, contact: Contact, caller: Account, *, elapsed_fraction: float
+) -> None:
+    """Add a call at `elapsed_fraction` of the day so far, so that today has one at any hour."""
+    day_start = phone.get_day_start(0)
+    db.session.add(
+        CallRecord(
+            id=uuid4(),
+            phone_id=phone.id,
+            direction=CallDirection.INCOMING,
+            number=contact.number,
+            contact_id=contact.id,
+            account_id=caller.id,
+            video=True,
+            started_at=day_start + (get_current_time() - day_start) * elapsed_fraction,
+            duration_sec=Random(contact.name).randint(180, 720),
+            outcome=CallOutcome.ANSWERED,
+        )
+    )
+
+
 def add_resolved_alert(phone: ManagedPhone, kind: AlertKind, *, days_ago: int) -> None:
     created_at = phone.get_day_start(days_ago) + timedelta(hours=15)
     db.session.add(
@@ -65,24 +87,6 @@ def add_resolved_alert(phone: ManagedPhone, kind: AlertKind, *, days_ago: int) -
             read_by=[caregiver.id for caregiver in list_caregivers(phone.id)],
         )
     )
-
-
-def _build_recent_calls(phone: ManagedPhone, contact: Contact) -> list[CallRecord]:
-    """Return two answered calls of the current day, whatever the hour."""
-    now = get_current_time()
-    elapsed = now - phone.get_day_start(0)
-    return [
-        CallRecord(
-            direction=CallDirection.INCOMING,
-            number=contact.number,
-            contact_id=contact.id,
-            video=is_video,
-            started_at=now - elapsed * elapsed_fraction,
-            duration_sec=duration_sec,
-            outcome=CallOutcome.ANSWERED,
-        )
-        for elapsed_fraction, duration_sec, is_video in ((0.1, 240, True), (0.4, 660, False))
-    ]
 
 
 def _build_connected_call(contact: Contact, started_at: datetime, random: Random) -> CallRecord:
