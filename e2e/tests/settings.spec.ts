@@ -63,7 +63,7 @@ test('acceptance 11: the second of two concurrent ring volume edits is refused',
   await pressButton(secondPage, 'Save');
 
   await expect(getVisibleText(secondPage, 'Changed by another caregiver')).toBeVisible();
-  await expect(getVisibleText(secondPage, 'Saved now: 6 of 10')).toBeVisible();
+  await expect(getVisibleText(secondPage, 'Their choice: 6 of 10')).toBeVisible();
   expect(await getSettings(phone.id, owner.requestOptions)).toMatchObject({ ringVolume: 6 });
 });
 

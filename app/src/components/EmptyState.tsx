@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { radius, spacing } from '@/styles/metrics';
 import { FADE_IN } from '@/styles/motion';
 
@@ -13,18 +14,24 @@ import { Text } from './Text';
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
   message: string;
-  icon?: IconName;
-  /** Shown in place of `icon`. */
+  icon: IconName;
+  /** Shown in place of `icon` where there is room. */
   illustration?: ReactNode;
 }
 
 /** `children` are the actions that fill the empty screen. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
+  const isShortScreen = useIsShortScreen();
+  const iconSize = isShortScreen ? 40 : 56;
   return (
-    <Animated.View entering={FADE_IN} style={styles.container}>
-      <GradientPanel style={[styles.circle, { width: icon ? 128 : 200 }]}>
-        {icon ? <Icon name={icon} color="primary" size={56} /> : illustration}
-      </GradientPanel>
+    <Animated.View entering={FADE_IN} style={[styles.container, isShortScreen && styles.compact]}>
+      {illustration && !isShortScreen ? (
+        <GradientPanel style={[styles.circle, { width: 200 }]}>{illustration}</GradientPanel>
+      ) : (
+        <GradientPanel style={[styles.circle, { width: iconSize * 2.25 }]}>
+          <Icon name={icon} color="primary" size={iconSize} />
+        </GradientPanel>
+      )}
       <Column gap="sm">
         <Text role="heading" variant="figure" isCentered>
           {title}
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  compact: { gap: spacing.lg, paddingVertical: spacing.sm },
   circle: { alignSelf: 'center', aspectRatio: 1, borderRadius: radius.pill },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Tone } from '@/styles/colors';
 import { sizes, spacing } from '@/styles/metrics';
 
@@ -14,6 +15,7 @@ export interface RowContentProps {
   title: string;
   /** Text, which may hold nested `Text` elements. */
   detail?: ReactNode;
+  /** Left out when the text is large and needs the width. */
   icon?: IconName;
   tone?: Tone;
   /** Shown in place of `icon`, such as an avatar. */
@@ -31,9 +33,10 @@ export function RowContent({
   footer,
   trailing,
 }: RowContentProps & { trailing?: ReactNode }) {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md" style={styles.row}>
-      {icon ? <IconBox icon={icon} tone={tone} /> : leading}
+      {icon && !isLargeText ? <IconBox icon={icon} tone={tone} /> : leading}
       <Column grow gap="xxs">
         <Text variant="label">{title}</Text>
         {detail ? (

@@ -1,10 +1,13 @@
 import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createThemedStyles } from '@/styles/theme';
+import { useTheme } from '@/styles/theme';
 import { getInitials } from '@/utils/text';
 
 import { Text } from './Text';
+
+// People without a photo are easier to tell apart in different colours.
+const TONES = ['info', 'warning', 'primary'] as const;
 
 interface PhotoProps {
   name: string;
@@ -15,12 +18,13 @@ interface PhotoProps {
 
 /** A person's photo, over their initials while it loads or when there is none. */
 export function Photo({ name, source, initialsSize, style }: PhotoProps) {
-  const styles = useStyles();
+  const { colors } = useTheme();
+  const tone = TONES[((name.codePointAt(0) ?? 0) + name.length) % TONES.length] ?? 'primary';
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <View aria-hidden style={[styles.frame, { backgroundColor: colors[`${tone}Tint`] }, style]}>
       <Text
         variant="title"
-        color="primary"
+        color={tone}
         allowFontScaling={false}
         style={{ fontSize: initialsSize, lineHeight: initialsSize * 1.25 }}
       >
@@ -38,11 +42,10 @@ export function Photo({ name, source, initialsSize, style }: PhotoProps) {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: colors.primaryTint,
   },
-}));
+});

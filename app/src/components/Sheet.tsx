@@ -103,6 +103,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    // The dark theme's scrim alone does not show the edge.
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
   handle: { height: spacing.xl },
   handleBar: {

@@ -38,7 +38,7 @@ export function SliderRow({
     <Column gap="sm">
       <Row justify="space-between" gap="md">
         <Text variant="label">{label}</Text>
-        <Text variant="title" color="primary">
+        <Text variant="title" color="primary" style={{ flexShrink: 0 }}>
           {valueText}
         </Text>
       </Row>

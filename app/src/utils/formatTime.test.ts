@@ -51,10 +51,10 @@ test.each([
 });
 
 test.each([
-  [45, '45 s'],
-  [720, '12 min'],
-  [3_599, '1 h'],
-  [10_080, '2 h 48 min'],
+  [45, '45\u00a0s'],
+  [720, '12\u00a0min'],
+  [3_599, '1\u00a0h'],
+  [10_080, '2\u00a0h\u00a048\u00a0min'],
 ])('a duration of %d seconds reads "%s"', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected);
 });

@@ -17,6 +17,8 @@ import { Column, Row } from '../Stack';
 import { Text } from '../Text';
 import { FieldCaption } from './FieldCaption';
 
+const MULTILINE_HEIGHT = 120;
+
 /** The keyboard and autofill behaviour of each kind of content. */
 const INPUT_PROPS = {
   text: {},
@@ -64,6 +66,7 @@ export function TextField<Values extends FieldValues>({
   const isPassword = kind === 'currentPassword' || kind === 'newPassword';
   const focusColor = isFocused ? 'primary' : undefined;
   const highlightColor = error ? 'danger' : focusColor;
+  const isLabelCentered = !isFocused && value === '' && !inputProps.multiline && fontScale <= 1;
 
   return (
     <Column gap="xs">
@@ -78,10 +81,10 @@ export function TextField<Values extends FieldValues>({
       >
         <Text
           aria-hidden
-          variant="detail"
+          variant={isLabelCentered ? 'body' : 'detail'}
           color={highlightColor ?? 'textMuted'}
           numberOfLines={1}
-          style={styles.label}
+          style={[styles.label, isLabelCentered && styles.centeredLabel]}
         >
           {label}
         </Text>
@@ -99,7 +102,10 @@ export function TextField<Values extends FieldValues>({
           style={[
             styles.input,
             { paddingTop: spacing.sm + typography.detail.lineHeight * fontScale },
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && {
+              minHeight: MULTILINE_HEIGHT * fontScale,
+              textAlignVertical: 'top',
+            },
           ]}
         />
         {isPassword && (
@@ -134,6 +140,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: spacing.lg,
     pointerEvents: 'none',
   },
+  centeredLabel: { top: (sizes.input - 2 - typography.body.lineHeight) / 2 },
   input: {
     ...inputTypography,
     flex: 1,
@@ -143,5 +150,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.sm,
     color: colors.text,
   },
-  multiline: { minHeight: 100, textAlignVertical: 'top' },
 }));

@@ -68,5 +68,5 @@ export function AccountScreen() {
 }
 
 const styles = StyleSheet.create({
-  heading: { padding: spacing.xs, paddingTop: spacing.sm },
+  heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.lg },
 });

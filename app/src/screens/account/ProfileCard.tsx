@@ -17,7 +17,7 @@ export function ProfileCard({ account }: { account: AccountResponse }) {
         <Avatar name={account.displayName} photoUrl={account.photoUrl} size={68} />
         <Column grow gap="xxs">
           <Text variant="title">{account.displayName}</Text>
-          <Text variant="detail" color="textMuted">
+          <Text variant="detail" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
             {account.email}
           </Text>
           <Text variant="detailBold" color="primary">

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import Animated from 'react-native-reanimated';
 
-import type { AccountSummary, AlertResponse } from '@/api/types';
+import type { AlertResponse } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useChangeAnnouncement } from '@/hooks/useAnnouncement';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useAcknowledgeAlert, useResolveAlert } from '@/queries/alerts';
 import { CallButton } from '@/screens/common/CallButton';
 import { useAccountId } from '@/stores/session';
 import { radius, spacing } from '@/styles/metrics';
+import { LIST_TRANSITION } from '@/styles/motion';
 import { createThemedStyles } from '@/styles/theme';
 
 import { ALERT_APPEARANCES } from './alertAppearances';
@@ -25,57 +28,59 @@ export function AlertCard({ hasCallButton, ...row }: AlertRowProps & { hasCallBu
   const { alert, phone } = row;
   const isUrgent = ALERT_APPEARANCES[alert.kind].tone === 'danger';
   const isAcknowledged = alert.acknowledgedAt !== null;
+  // Null also once the caregiver who acknowledged has deleted their account.
+  const responder = alert.acknowledgedByAccount;
+  const acknowledgement =
+    useAccountId() === responder?.id
+      ? t('alerts.acknowledgedBySelf')
+      : t('alerts.acknowledgedBy', {
+          name: responder?.displayName ?? t('alerts.unknownCaregiver'),
+        });
+  useChangeAnnouncement(isAcknowledged ? acknowledgement : undefined);
 
   return (
-    <Card style={[styles.card, isUrgent && styles.urgentCard]}>
-      <AlertRow {...row} />
-      {alert.escalatedAt !== null && !isAcknowledged && (
-        <Banner
-          tone="danger"
-          icon="campaign"
-          title={t('alerts.escalatedTitle')}
-          message={t('alerts.escalatedMessage')}
-        />
-      )}
-      <Row wrap gap="md">
-        {isAcknowledged ? (
-          <Acknowledgement account={alert.acknowledgedByAccount} />
-        ) : (
-          <Button
-            grow
-            variant={isUrgent ? 'filled' : 'outlined'}
-            label={t('alerts.acknowledge')}
-            requiresConnection
-            isLoading={acknowledgeAlert.isPending}
-            onPress={() => acknowledgeAlert.mutate(alert.id)}
+    <Animated.View layout={LIST_TRANSITION}>
+      <Card style={[styles.card, isUrgent && styles.urgentCard]}>
+        <AlertRow {...row} />
+        {alert.escalatedAt !== null && !isAcknowledged && (
+          <Banner
+            tone="danger"
+            icon="campaign"
+            title={t('alerts.escalatedTitle')}
+            message={t('alerts.escalatedMessage')}
           />
         )}
-        {isAcknowledged && alert.kind === 'emergency' && <ResolveButton alert={alert} />}
-        {hasCallButton && phone && (
-          <CallButton
-            grow
-            variant={isUrgent && isAcknowledged ? 'filled' : 'outlined'}
-            phone={phone}
-          />
-        )}
-      </Row>
-    </Card>
-  );
-}
-
-/** `account` is null once the caregiver who acknowledged has deleted their account. */
-function Acknowledgement({ account }: { account: AccountSummary | null }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const isOwnAccount = useAccountId() === account?.id;
-  const name = account?.displayName ?? t('alerts.unknownCaregiver');
-  return (
-    <Row gap="sm" aria-live="polite" style={styles.acknowledgement}>
-      {account && <Avatar name={name} photoUrl={account.photoUrl} size={28} />}
-      <Text variant="detailBold" color="primary">
-        {isOwnAccount ? t('alerts.acknowledgedBySelf') : t('alerts.acknowledgedBy', { name })}
-      </Text>
-    </Row>
+        <Row wrap gap="md">
+          {isAcknowledged ? (
+            <Row gap="sm" style={styles.acknowledgement}>
+              {responder && (
+                <Avatar name={responder.displayName} photoUrl={responder.photoUrl} size={28} />
+              )}
+              <Text variant="detailBold" color="primary">
+                {acknowledgement}
+              </Text>
+            </Row>
+          ) : (
+            <Button
+              grow
+              variant={isUrgent ? 'filled' : 'outlined'}
+              label={t('alerts.acknowledge')}
+              requiresConnection
+              isLoading={acknowledgeAlert.isPending}
+              onPress={() => acknowledgeAlert.mutate(alert.id)}
+            />
+          )}
+          {isAcknowledged && alert.kind === 'emergency' && <ResolveButton alert={alert} />}
+          {hasCallButton && phone && (
+            <CallButton
+              grow
+              variant={isUrgent && isAcknowledged ? 'filled' : 'outlined'}
+              phone={phone}
+            />
+          )}
+        </Row>
+      </Card>
+    </Animated.View>
   );
 }
 

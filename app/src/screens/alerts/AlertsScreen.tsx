@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   heading: {
     alignContent: 'center',
     minHeight: sizes.row,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
     paddingLeft: spacing.xs,
   },
   noActiveAlerts: { paddingBottom: spacing.md },

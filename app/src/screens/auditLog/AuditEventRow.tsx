@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { IconBox } from '@/components/IconBox';
 import { Column, Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/styles/metrics';
 import { formatTime } from '@/utils/formatTime';
 import { toWallClock } from '@/utils/wallClock';
@@ -15,9 +16,10 @@ import { UndoButton } from './UndoButton';
 export function AuditEventRow({ event }: { event: AuditEventResponse }) {
   const { actor } = event;
   const sentences = describeAuditEvent(event);
+  const isLargeText = useIsLargeText();
   return (
     <Row wrap justify="flex-end" style={styles.row}>
-      <Row gap="md" align="flex-start" style={styles.content}>
+      <Row gap="md" align="flex-start" style={[styles.content, isLargeText && styles.fullWidth]}>
         {actor ? (
           <Avatar name={actor.displayName} photoUrl={actor.photoUrl} />
         ) : (
@@ -42,4 +44,5 @@ export function AuditEventRow({ event }: { event: AuditEventResponse }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md, columnGap: spacing.sm },
   content: { flexGrow: 1, flexBasis: 190 },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -27,7 +27,7 @@ export function PermissionPrompt() {
           <Button label={t('contactImport.continue')} onPress={() => void requestPermission()} />
         )}
         <Button
-          variant="text"
+          variant="outlined"
           label={t('contactImport.typeInstead')}
           onPress={() => navigation.dispatch(StackActions.replace('ContactForm', { phoneId }))}
         />

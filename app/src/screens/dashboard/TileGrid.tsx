@@ -45,8 +45,7 @@ export function TileGrid() {
             </Row>
           )}
           <RowContent
-            icon={isIconAbove ? undefined : icon}
-            tone={tone}
+            leading={!isIconAbove && <IconBox icon={icon} tone={tone} />}
             title={t(`dashboard.tiles.${key}`)}
             detail={summary && getDetail({ ...summary, phone, isPhoneOnline })}
           />

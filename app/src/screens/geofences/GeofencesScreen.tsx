@@ -40,7 +40,7 @@ export function GeofencesScreen({ navigation }: ScreenProps<'Geofences'>) {
       title={t('geofences.title')}
       subtitle={seniorName}
       query={geofencesQuery}
-      footer={geofencesQuery.data?.length ? addButton : undefined}
+      footer={addButton}
     >
       <QueryView query={geofencesQuery}>
         {(geofences) =>
@@ -51,9 +51,7 @@ export function GeofencesScreen({ navigation }: ScreenProps<'Geofences'>) {
               icon="share-location"
               title={t('geofences.emptyTitle')}
               message={t('geofences.emptyMessage', { name: seniorName })}
-            >
-              {addButton}
-            </EmptyState>
+            />
           )
         }
       </QueryView>

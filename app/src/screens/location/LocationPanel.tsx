@@ -59,7 +59,7 @@ export function LocationPanel({ geofences, fallbackReason }: LocationPanelProps)
           </View>
         </Column>
       </ScrollView>
-      <Row gap="md" style={styles.section}>
+      <Row gap="md" style={styles.actions}>
         <Column grow>
           <Button
             icon="refresh"
@@ -85,5 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: `0 -2px 12px ${colors.shadow}`,
   },
   summary: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   section: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 }));

@@ -71,6 +71,7 @@ export function OnboardingScreen() {
       <ScrollView
         ref={pager}
         horizontal
+        tabIndex={0}
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeField } from '@/components/forms/CodeField';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { PairingIllustration } from '@/screens/common/PairingIllustration';
 
 const PAIRING_CODE_LENGTH = 8;
@@ -20,9 +21,10 @@ export function PairingCodeField<Values extends FieldValues>({
   heading,
 }: PairingCodeFieldProps<Values>) {
   const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
   return (
     <Column gap="lg">
-      <PairingIllustration />
+      {!isShortScreen && <PairingIllustration />}
       <Column gap="xs">
         <Text role="heading" variant="figure">
           {heading}

@@ -39,6 +39,7 @@ export function PhonesScreen() {
     <QueryView query={phonesQuery} skeleton={<Skeleton shape="cards" count={2} />}>
       {() => (
         <EmptyState
+          icon="smartphone"
           illustration={<NoPhonesIllustration />}
           title={t('phones.emptyTitle')}
           message={t('phones.emptyMessage')}

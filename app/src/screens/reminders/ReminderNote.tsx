@@ -1,9 +1,11 @@
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, sizes, spacing } from '@/styles/metrics';
+import { FADE_IN } from '@/styles/motion';
 import { createThemedStyles } from '@/styles/theme';
 import { formatTime } from '@/utils/formatTime';
 import { joinDetails } from '@/utils/text';
@@ -21,7 +23,7 @@ export function ReminderNote({
 }: ReminderItemProps & { onPress: () => void }) {
   const styles = useStyles();
   return (
-    <View>
+    <Animated.View entering={FADE_IN}>
       <Touchable onPress={onPress} style={styles.note}>
         <Column style={styles.schedule}>
           <Text variant="figure" color="noteText">
@@ -39,7 +41,7 @@ export function ReminderNote({
       <View style={styles.switch}>
         <ReminderSwitch reminder={reminder} />
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

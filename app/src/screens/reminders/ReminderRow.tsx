@@ -2,7 +2,6 @@ import { RowContent } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatTime } from '@/utils/formatTime';
 import { joinDetails } from '@/utils/text';
 import { parseClockTime } from '@/utils/wallClock';
@@ -19,14 +18,13 @@ export function ReminderRow({
   today,
   onPress,
 }: ReminderItemProps & { onPress: () => void }) {
-  const isLargeText = useIsLargeText();
   const time = formatTime(parseClockTime(reminder.time));
   const nextOccurrence = describeNextOccurrence(reminder, today);
   return (
     <Row gap="md">
       <Touchable onPress={onPress} style={{ flex: 1 }}>
         <RowContent
-          icon={isLargeText ? undefined : ICONS[reminder.type]}
+          icon={ICONS[reminder.type]}
           tone={reminder.active ? 'primary' : 'neutral'}
           title={joinDetails(time, describeRepeat(reminder, today))}
           detail={reminder.text}

@@ -124,7 +124,7 @@ describe('the form', () => {
 
     await pressButton('Record again');
 
-    expect(await screen.findByText('The microphone is off for Kinline')).toBeVisible();
+    expect(await screen.findByText('No microphone access')).toBeVisible();
     expect(recorder.startRecording).not.toHaveBeenCalled();
   });
 

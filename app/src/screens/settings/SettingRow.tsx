@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { SettingsResponse } from '@/api/types';
 import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/Switch';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useUpdateSettings, type SettingsChanges } from '@/queries/settings';
 import type { Tone } from '@/styles/colors';
@@ -26,9 +25,8 @@ export function SettingRow({ definition, tone, settings, onOpenSheet }: SettingR
   const navigation = useNavigation();
   const phoneId = useCurrentPhone().id;
   const updateSettings = useUpdateSettings(phoneId);
-  const isLargeText = useIsLargeText();
   const content = {
-    icon: isLargeText ? undefined : definition.icon,
+    icon: definition.icon,
     tone,
     title: t(`settings.labels.${definition.id}`),
   };

@@ -5,6 +5,7 @@ import type { PhoneResponse } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { Column } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useNow } from '@/hooks/useNow';
 import { PermissionBanner } from '@/screens/common/PermissionBanner';
 import { useServices } from '@/services';
@@ -14,7 +15,7 @@ import { radius, spacing } from '@/styles/metrics';
 import type { ActiveCallState } from '@/videoCalls/callState';
 
 import { CallControl } from './CallControl';
-import { CallLayout, useIsShortScreen } from './CallLayout';
+import { CallLayout } from './CallLayout';
 import { CallText } from './CallText';
 import { formatElapsedTime } from './formatElapsedTime';
 import { RingingHalo } from './RingingHalo';
@@ -90,7 +91,11 @@ export function ActiveCallView({
               <RingingHalo isRinging={state.status === 'ringing'}>
                 <Avatar name={name} photoUrl={phone.photoUrl} size={isShortScreen ? 96 : 156} />
               </RingingHalo>
-              <CallText role="heading" variant={isShortScreen ? 'figure' : 'page'}>
+              <CallText
+                role="heading"
+                numberOfLines={2}
+                variant={isShortScreen ? 'figure' : 'page'}
+              >
                 {name}
               </CallText>
               <CallText color="textMuted">{statusText}</CallText>

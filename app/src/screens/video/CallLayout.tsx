@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Row } from '@/components/Stack';
@@ -8,13 +8,6 @@ import { callColors } from '@/styles/callColors';
 import { spacing } from '@/styles/metrics';
 
 import { CallEmergencyBanner } from './CallEmergencyBanner';
-
-const SHORT_SCREEN_HEIGHT = 700;
-
-export function useIsShortScreen(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < SHORT_SCREEN_HEIGHT;
-}
 
 interface CallLayoutProps extends PropsWithChildren {
   header?: ReactNode;

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Stack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortScreen } from '@/hooks/useIsShortScreen';
 import { useNow } from '@/hooks/useNow';
 import { isCaregiverPhone } from '@/queries/phoneCache';
 import { CallButton } from '@/screens/common/CallButton';
@@ -17,7 +18,7 @@ import { radius, sizes, spacing } from '@/styles/metrics';
 import type { EndedCallState, EndReason } from '@/videoCalls/callState';
 
 import { CallControl } from './CallControl';
-import { CallLayout, useIsShortScreen } from './CallLayout';
+import { CallLayout } from './CallLayout';
 import { CallText } from './CallText';
 import { describeCallEnd, END_REASON_ICONS } from './describeCallEnd';
 

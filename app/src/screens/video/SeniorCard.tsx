@@ -42,7 +42,7 @@ export function SeniorCard({ phone }: { phone: PhoneResponse }) {
         onPress={() => navigation.navigate('VideoCall', { phoneId: phone.id })}
         style={styles.callButton}
       >
-        <Icon name="videocam" color="onPrimary" size={32} />
+        <Icon name="videocam" color="onPrimary" size={28} />
         <Text variant="title" color="onPrimary" isCentered>
           {t('video.caller.call')}
         </Text>
@@ -61,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.sm,
-    padding: spacing.md,
+    padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.primary,
   },

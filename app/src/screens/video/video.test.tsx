@@ -81,7 +81,7 @@ describe('before a call starts', () => {
 
     await openCallScreen();
 
-    expect(await screen.findByText('The microphone is off for Kinline')).toBeVisible();
+    expect(await screen.findByText('No microphone access')).toBeVisible();
     expect(listStartEvents()).toEqual([]);
   });
 
@@ -90,7 +90,7 @@ describe('before a call starts', () => {
 
     await placeCall();
 
-    expect(await screen.findByText('The camera is off for Kinline')).toBeVisible();
+    expect(await screen.findByText('No camera access')).toBeVisible();
     expect(videoCalling.openLocalMedia).toHaveBeenCalledWith({ hasVideo: false });
   });
 });

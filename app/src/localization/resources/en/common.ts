@@ -65,10 +65,10 @@ export const time = {
   hoursAgo: '{{hours}} h ago',
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
-  seconds: '{{seconds}} s',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  seconds: '{{seconds}}\u00a0s',
+  minutes: '{{minutes}}\u00a0min',
+  hours: '{{hours}}\u00a0h',
+  hoursAndMinutes: '{{hours}}\u00a0h\u00a0{{minutes}}\u00a0min',
   zoneAhead: "{{name}}'s time · {{difference}} ahead",
   zoneBehind: "{{name}}'s time · {{difference}} behind",
 };
@@ -81,15 +81,15 @@ export const permissionBanner = {
     message: "This phone won't tell you about an emergency call.",
   },
   camera: {
-    title: 'The camera is off for Kinline',
+    title: 'No camera access',
     message: "You can't take photos or be seen on video calls.",
   },
   microphone: {
-    title: 'The microphone is off for Kinline',
+    title: 'No microphone access',
     message: "You can't record reminders or be heard on video calls.",
   },
   contacts: {
-    title: 'Contacts are off for Kinline',
+    title: 'No access to contacts',
     message: "You can't import people from your address book.",
   },
 };

@@ -26,7 +26,7 @@ export const emergency = {
   confirmChoices: 'Save these choices',
   saved: 'Emergency choices saved',
   pendingMessage: "{{name}}'s phone hasn't picked up these choices yet.",
-  storedChoices: 'Saved now',
+  storedChoices: 'Their choices',
   summary: {
     title: 'What will happen',
     everyCall: 'Every emergency call that {{name}} makes goes straight to emergency services.',

@@ -9,6 +9,7 @@ export const phones = {
   noAlerts: 'No alerts',
   alertCount_one: '{{count}} alert',
   alertCount_other: '{{count}} alerts',
+  callsToday_zero: 'No calls today',
   callsToday_one: '{{count}} call today',
   callsToday_other: '{{count}} calls today',
   videoCallerDetail: 'You can call from this app',

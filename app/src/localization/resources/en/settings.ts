@@ -4,7 +4,7 @@ export const settings = {
   noResultsTitle: 'No settings found',
   noResultsMessage: 'Try another word, such as “night”, “loud” or “scam”.',
   showAll: 'Show all settings',
-  conflict: 'Saved now: {{value}}. Save again to use your choice instead.',
+  conflict: 'Their choice: {{value}}. Save again to use yours instead.',
   noSmsRecipient: 'No caregiver can get texts yet',
   emergencyDialling: 'Emergency dialling',
   emergencyDiallingDetail: "Always on. It can't be switched off.",
@@ -179,7 +179,7 @@ export const settings = {
       'When quiet hours or the repeat-call limit hold back a call that {{name}} makes, the phone shows this message and reads it aloud.',
     label: 'Message',
     hint: 'Short and calm works best. Up to 120 characters.',
-    storedMessage: 'Saved now',
+    storedMessage: 'Their message',
     suggestionsTitle: 'Or start from one of these',
     suggestions: {
       general: 'Everything is all right. You can call again a little later.',
@@ -189,7 +189,7 @@ export const settings = {
   },
   suspension: {
     title: 'All calls are let through',
-    inactive: "For 2 hours, when you're expecting a call",
+    inactive: 'For 2 hours, if you expect a call',
     active: 'Until {{time}}. Blocked numbers stay blocked.',
     stop: 'Stop now',
   },

@@ -12,7 +12,7 @@ export const contacts: typeof en.contacts = {
   import: 'Importar',
   fullTitle: 'O telemóvel está cheio',
   fullMessage: 'Tem espaço para {{maxCount}} contactos. Elimine um para adicionar outro.',
-  dragHint: 'Prima e arraste para mudar a ordem.',
+  dragHint: 'Prima e arraste para mover.',
   reorder: 'Ordenar',
   reorderTitle: 'Ordem no telemóvel',
   moveUp: 'Mover {{name}} para cima',
@@ -22,7 +22,7 @@ export const contacts: typeof en.contacts = {
   number: 'Número de telefone',
   video: 'Vídeo',
   allowVideo: 'Permitir vídeo',
-  allowVideoDetail: 'Pode fazer videochamadas pelo Kinline',
+  allowVideoDetail: 'Pode ligar com vídeo pelo Kinline',
   inviteEmail: 'E-mail do convite (opcional)',
   inviteHint:
     'A pessoa recebe um convite para videochamadas com {{name}}. Nunca vê a localização nem as definições.',

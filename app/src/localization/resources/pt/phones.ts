@@ -12,6 +12,7 @@ export const phones: typeof en.phones = {
   noAlerts: 'Sem alertas',
   alertCount_one: '{{count}} alerta',
   alertCount_other: '{{count}} alertas',
+  callsToday_zero: 'Sem chamadas hoje',
   callsToday_one: '{{count}} chamada hoje',
   callsToday_other: '{{count}} chamadas hoje',
   videoCallerDetail: 'Pode ligar a partir desta aplicação',
