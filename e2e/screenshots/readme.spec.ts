@@ -1,5 +1,5 @@
 import { SCREENS, type ScreenName } from './screens';
-import { waitUntilLoaded } from './support/display';
+import { waitUntilLoaded, waitUntilRendered } from './support/display';
 import { test } from './support/fixtures';
 
 const SCREEN_NAMES: ScreenName[] = ['Dashboard', 'Contacts', 'Location', 'Reminders', 'Activity'];
@@ -14,6 +14,7 @@ test('the README strip', async ({ openScreen, seededFamily, page }) => {
   for (const name of SCREEN_NAMES) {
     const appPage = await openScreen(SCREENS[name], seededFamily);
     await waitUntilLoaded(appPage);
+    await waitUntilRendered(appPage);
     const screenshot = await appPage.screenshot();
     images.push(`<img src="data:image/png;base64,${screenshot.toString('base64')}">`);
     await appPage.close();

@@ -44,9 +44,11 @@ function editInCommandMode(commandMode: 'apply' | 'hold' | 'fail'): ServerAction
   };
 }
 
-const disconnectPhone: ServerAction = (_owner, { device }) => {
+const disconnectPhone: ServerAction = async (_owner, { device }) => {
   device.disconnect();
-  return backdateDevice(device, 45);
+  // Resolves after the requests in flight, which would mark the phone as seen.
+  await device.synchronizeState();
+  await backdateDevice(device, 45);
 };
 const removePhone: ServerAction = (owner, phone) => deletePhone(phone.id, owner.requestOptions);
 const dialEmergencyNumber: ServerAction = (_owner, phone) =>
@@ -69,10 +71,19 @@ export const SCENARIOS: Partial<Record<ScreenName, Record<string, Scenario>>> = 
     'second-page': { steps: ['Next'], expectedText: 'Next' },
     'last-page': { steps: ['Next', waitUntilRendered, 'Next'], expectedText: 'Get started' },
   },
-  SignIn: { invalid: { steps: [fillField('E-mail', 'maya@'), 'Sign in'], expectedText: 'like' } },
+  SignIn: {
+    invalid: {
+      steps: [fillField('E-mail', 'maya@'), fillField('Password', 'wrong'), 'Sign in'],
+      expectedText: 'like',
+    },
+  },
   Register: {
     'code-sent': {
-      steps: [fillField('E-mail', createEmailAddress()), 'Send code'],
+      steps: [
+        fillField('E-mail', createEmailAddress()),
+        fillField('Your name', 'Ana'),
+        'Send code',
+      ],
       expectedText: 'Check your e-mail',
     },
   },
@@ -122,6 +133,14 @@ export const SCENARIOS: Partial<Record<ScreenName, Record<string, Scenario>>> = 
     },
   },
   ImportContacts: {
+    failed: {
+      steps: [
+        pressFirst('checkbox', 'Alice'),
+        pressFirst('checkbox', 'Pharmacy'),
+        'Add 2 contacts',
+      ],
+      expectedText: '1 of 2 added',
+    },
     refused: REFUSED,
     'no-match': { steps: [fillField('Search by name or number', 'zzz')], expectedText: 'No one' },
   },
@@ -129,7 +148,7 @@ export const SCENARIOS: Partial<Record<ScreenName, Record<string, Scenario>>> = 
   ReminderForm: {
     invalid: { steps: ['Save reminder'], expectedText: 'Please fill this in' },
     recording: { steps: [CHOOSE_AUDIO, 'Start recording'], expectedText: 'Stop recording' },
-    refused: { ...REFUSED, steps: [CHOOSE_AUDIO] },
+    refused: { ...REFUSED, steps: [CHOOSE_AUDIO, 'Start recording'] },
   },
   Settings: {
     pending: PENDING,

@@ -8,7 +8,7 @@ export interface ScreenDefinition {
   /** From the app's first screen. */
   steps: Step[];
   /** The default is `owner`. */
-  user?: 'owner' | 'videoCaller' | 'signedOut';
+  user?: 'owner' | 'comanager' | 'videoCaller' | 'signedOut';
   /** Initial `localStorage` entries. */
   storage?: Record<string, object>;
   /** The end of the API path whose response the screen waits for. */
@@ -100,6 +100,16 @@ const SHEETS_AND_EDITORS = {
   ReminderEditor: { steps: [openPhone, 'Reminders', pressFirst('button', /Every day/)] },
 } satisfies Record<string, ScreenDefinition>;
 
-export type ScreenName = RouteName | keyof typeof SHEETS_AND_EDITORS;
+const COMANAGER_SCREENS = {
+  ComanagerCaregivers: { user: 'comanager', steps: ROUTES.Caregivers.steps },
+  ComanagerPhoneDetails: { user: 'comanager', steps: ROUTES.PhoneDetails.steps },
+} satisfies Record<string, ScreenDefinition>;
 
-export const SCREENS: Record<ScreenName, ScreenDefinition> = { ...ROUTES, ...SHEETS_AND_EDITORS };
+export type ScreenName =
+  RouteName | keyof typeof SHEETS_AND_EDITORS | keyof typeof COMANAGER_SCREENS;
+
+export const SCREENS: Record<ScreenName, ScreenDefinition> = {
+  ...ROUTES,
+  ...SHEETS_AND_EDITORS,
+  ...COMANAGER_SCREENS,
+};

@@ -19,8 +19,7 @@ export async function disableMaps(page: Page): Promise<void> {
   });
 }
 
-/** Waits until the maps are drawn and the markup has stopped changing. */
-export async function waitUntilRendered(page: Page): Promise<void> {
+export async function waitUntilMarkupStable(page: Page): Promise<void> {
   await page.evaluate(
     async ({ stableFrameCount, maxFrameCount }) => {
       let lastChangeIndex = 0;
@@ -35,13 +34,18 @@ export async function waitUntilRendered(page: Page): Promise<void> {
     },
     { stableFrameCount: STABLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
   );
+}
+
+/** Also waits until the maps are drawn. */
+export async function waitUntilRendered(page: Page): Promise<void> {
+  await waitUntilMarkupStable(page);
   await expect(getMaps(page).and(page.locator(':not([data-layers])'))).toHaveCount(0);
 }
 
 export async function waitUntilLoaded(page: Page): Promise<void> {
   await page.getByRole('heading').first().waitFor();
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
-  await waitUntilRendered(page);
+  await waitUntilMarkupStable(page);
 }
 
 /** A map sets `data-layers` again when it has finished drawing. */
@@ -77,12 +81,12 @@ export async function switchLanguage(page: Page, languageTag: string): Promise<v
 
 /**
  * Enlarges a small viewport and approximates 200% text, irreversibly. The browser ignores
- * `maxFontSizeMultiplier`, so chart labels and code cells grow more than they do on a phone.
+ * `maxFontSizeMultiplier`, so map credits and the senior's clock grow more than they do on a phone.
  */
 export async function doubleTextSize(page: Page): Promise<void> {
   await page.evaluate(() => localStorage.setItem('fontScale', '2'));
   await switchViewport(page, REGULAR_VIEWPORT);
-  await page.locator('[dir], input, textarea').evaluateAll((elements) => {
+  await page.locator('[dir], span, input, textarea').evaluateAll((elements) => {
     const header = 'div:has(> div > a[aria-label$="back"])';
     const fixedSizeContainers = `[aria-hidden="true"], [role="img"], [role="tab"], ${header}`;
     // Children first, so that none inherits a size that is already doubled.

@@ -16,6 +16,7 @@ import type { TestPhone } from '../../support/fixtures';
 
 export interface Family {
   owner: TestAccount;
+  comanager?: TestAccount;
   videoCaller?: TestAccount;
   seniorName: string;
 }
@@ -37,6 +38,7 @@ async function logInSeededAccount(email: string): Promise<TestAccount> {
 export async function logInSeededFamily(): Promise<Family> {
   return {
     owner: await logInSeededAccount('maya@example.com'),
+    comanager: await logInSeededAccount('daniel@example.com'),
     videoCaller: await logInSeededAccount('leo@example.com'),
     seniorName: 'Rose',
   };
@@ -68,9 +70,10 @@ export async function arrangeLongNames(owner: TestAccount, phone: TestPhone): Pr
   await recordCall(phone, { number });
   await recordCall(phone, { direction: 'out', number: '911' });
 
-  const { requestOptions: comanagerOptions } = await addMember(owner, phone.id, name);
+  const comanager = await addMember(owner, phone.id, name);
+  const comanagerOptions = comanager.requestOptions;
   const { pairingCode } = await createDevice();
   const otherPhone = await pairPhone({ code: pairingCode, seniorName }, comanagerOptions);
   await createInvite(otherPhone.id, { email: owner.email, role: 'comanager' }, comanagerOptions);
-  return { owner, videoCaller, seniorName };
+  return { owner, comanager, videoCaller, seniorName };
 }

@@ -25,7 +25,9 @@ function isFileUrl({ pathname }: URL): boolean {
 
 export const abortRequest: RouteHandler = (route) => route.abort();
 
-export const failRequest: RouteHandler = (route) => route.fulfill({ status: 500, json: {} });
+/** Responds with status 429, because the app treats a 5xx status as being offline. */
+export const failRequest: RouteHandler = (route) =>
+  route.fulfill({ status: 429, json: { code: 'rateLimited' } });
 
 /** The app refetches its queries when it returns to the foreground. */
 export async function triggerRefetch(page: Page): Promise<void> {
