@@ -9,6 +9,9 @@ const STYLE = `
   img { border: 8px solid #1e232c; border-radius: 36px; box-shadow: 0 12px 24px #1b747333; }
 `;
 
+// At this height the dashboard ends between two rows.
+test.use({ viewport: { width: 390, height: 820 } });
+
 test('the README strip', async ({ openScreen, seededFamily, page }) => {
   const images: string[] = [];
   for (const name of SCREEN_NAMES) {

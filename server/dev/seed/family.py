@@ -62,6 +62,7 @@ def _seed_rose(*, owner: Account, comanager: Account, video_caller: Account) -> 
         mode="noteAudio",
         audio_source="speech",
     )
+    add_reminder(access, text="Lunch is in the fridge", time="12:30", repeat="daily")
     add_reminder(
         comanager_access,
         text="Daniel is bringing dinner tonight",
