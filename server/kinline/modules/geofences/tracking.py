@@ -63,11 +63,16 @@ def find_nearest_geofence(phone: ManagedPhone, geofences: list[Geofence]) -> Nea
     candidates = []
     for geofence in geofences:
         distance_m = compute_distance_m(fix, _get_circle(geofence))
+        # A coarser fix supports neither "at this place" nor a distance from it.
+        if fix.radius_m > max(geofence.radius_m, distance_m - geofence.radius_m):
+            continue
         inside = distance_m <= geofence.radius_m and phone.geofence_state != GeofenceState.OUTSIDE
         candidates.append(
             NearestGeofence(name=geofence.name, distance_m=round(distance_m), inside=inside)
         )
-    return min(candidates, key=lambda candidate: (not candidate.inside, candidate.distance_m))
+    nearest = min(candidates, key=lambda item: (not item.inside, item.distance_m), default=None)
+    # The senior may be inside a geofence that was skipped, however far the others are.
+    return nearest if nearest and (nearest.inside or len(candidates) == len(geofences)) else None
 
 
 def _get_fix(phone: ManagedPhone) -> Circle | None:

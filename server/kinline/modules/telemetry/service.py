@@ -49,14 +49,13 @@ def _is_newest(instant: datetime, stored_instant: datetime | None) -> bool:
 
 
 def _store_reading(phone: ManagedPhone, body: TelemetryRequest, measured_at: datetime) -> None:
-    battery_pct = None if body.battery_pct is None or body.battery_pct < 0 else body.battery_pct
-    if battery_pct is not None:
-        _check_battery(phone, battery_pct, charging=body.charging)
+    if body.battery_pct is not None:
+        _check_battery(phone, body.battery_pct, charging=body.charging)
         # A reading that was queued before a shutdown does not show whether the phone was charged.
         if get_current_time() - measured_at <= ONLINE_TIMEOUT:
             phone.was_offline = False
     phone.telemetry_at = measured_at
-    phone.battery_pct = battery_pct
+    phone.battery_pct = body.battery_pct
     phone.charging = body.charging
     phone.network_type = body.network_type
     phone.signal_bars = body.signal_bars
