@@ -24,8 +24,9 @@ for (const [screenName, screen] of Object.entries(SCREENS)) {
       await waitUntilLoaded(page);
       await scenario.editConcurrently?.(owner, phone);
       await runSteps(page, scenario.steps ?? [], newFamily);
-      await getVisibleText(page, scenario.expectedText).first().scrollIntoViewIfNeeded();
-      await captureVariants(page, `${screenName}/${stateName}`);
+      const expectedElement = getVisibleText(page, scenario.expectedText).first();
+      await expectedElement.scrollIntoViewIfNeeded();
+      await captureVariants(page, `${screenName}/${stateName}`, expectedElement);
     });
   }
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import {
   REGULAR_VIEWPORT,
@@ -15,9 +15,14 @@ async function saveScreenshot(page: Page, fileName: string): Promise<void> {
 }
 
 /** Captures both schemes in both viewports. The page starts and ends light and regular. */
-export async function captureVariants(page: Page, name: string): Promise<void> {
+export async function captureVariants(
+  page: Page,
+  name: string,
+  scrollTarget?: Locator,
+): Promise<void> {
   await waitUntilRendered(page);
   await switchViewport(page, SMALL_VIEWPORT);
+  await scrollTarget?.scrollIntoViewIfNeeded();
   await saveScreenshot(page, `${name}.light-320`);
   await switchScheme(page, 'dark');
   await saveScreenshot(page, `${name}.dark-320`);

@@ -15,7 +15,13 @@ function getMaps(page: Page) {
 /** Without a GPU, drawing the dashboard's map takes longer than passing through that screen. */
 export async function disableMaps(page: Page): Promise<void> {
   await page.evaluate(() => {
-    HTMLCanvasElement.prototype.getContext = () => null;
+    const { prototype } = HTMLCanvasElement;
+    const getContext = Reflect.get(prototype, 'getContext');
+    Object.assign(prototype, {
+      getContext(this: HTMLCanvasElement, type: string, options?: object) {
+        return type.startsWith('webgl') ? null : getContext.call(this, type, options);
+      },
+    });
   });
 }
 

@@ -24,6 +24,7 @@ export interface Family {
 /** Each has 40 characters, the maximum. */
 const LONG_NAMES = {
   senior: 'Maria Madalena Albuquerque Featherington',
+  otherSenior: 'Maximiliano Evangelista Vasconcelos Lima',
   owner: 'Alexandrina Wolfeschlegel-Montgomery Jr.',
   contact: 'Bartholomew Fitzgerald-Cholmondeley III.',
   place: 'Saint Bartholomew Community Care Centres',
@@ -73,7 +74,10 @@ export async function arrangeLongNames(owner: TestAccount, phone: TestPhone): Pr
   const comanager = await addMember(owner, phone.id, name);
   const comanagerOptions = comanager.requestOptions;
   const { pairingCode } = await createDevice();
-  const otherPhone = await pairPhone({ code: pairingCode, seniorName }, comanagerOptions);
+  const otherPhone = await pairPhone(
+    { code: pairingCode, seniorName: LONG_NAMES.otherSenior },
+    comanagerOptions,
+  );
   await createInvite(otherPhone.id, { email: owner.email, role: 'comanager' }, comanagerOptions);
   return { owner, comanager, videoCaller, seniorName };
 }
