@@ -8,6 +8,7 @@ import { spacing } from '@/styles/metrics';
 import { createThemedStyles } from '@/styles/theme';
 
 import { ConnectionBanner, type ScreenQuery } from './ConnectionBanner';
+import { EmergencyBanner } from './EmergencyBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** A screen without `title` has no native header, and starts below the status bar. */
@@ -17,6 +18,8 @@ export interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   gutter?: number;
+  /** A phone whose alerts the screen shows by itself, so that it needs no emergency banner. */
+  alertsShownForPhoneId?: string;
 }
 
 export function ScreenFrame({
@@ -24,6 +27,7 @@ export function ScreenFrame({
   query,
   footer,
   gutter = spacing.lg,
+  alertsShownForPhoneId,
   children,
   ...header
 }: PropsWithChildren<ScreenFrameProps>) {
@@ -33,6 +37,9 @@ export function ScreenFrame({
   return (
     <View style={[styles.screen, title === undefined && { paddingTop: insets.top }]}>
       {title !== undefined && <ScreenHeader {...header} title={title} />}
+      {isSignedIn && title !== undefined && (
+        <EmergencyBanner excludedPhoneId={alertsShownForPhoneId} style={styles.banner} />
+      )}
       {isSignedIn && <ConnectionBanner query={query} />}
       {children}
       {footer ? (
@@ -52,5 +59,6 @@ export function ScreenFrame({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.md, paddingTop: spacing.md, backgroundColor: colors.background },
 }));

@@ -51,7 +51,9 @@ export function SliderRow({
           onPress={() => onChange(Math.max(min, value - step))}
         />
         <Slider
-          aria-label={label}
+          // The native slider does not translate aria-* props.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}

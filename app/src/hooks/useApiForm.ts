@@ -31,9 +31,15 @@ export function useApiForm<Values extends FieldValues>(
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [hasConflict, setHasConflict] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
+  const [baseValues, setBaseValues] = useState(storedValues);
+  // The reloaded values are taken once, so that a further edit by someone else conflicts again.
+  if (hasConflict && JSON.stringify(storedValues) !== JSON.stringify(baseValues)) {
+    setBaseValues(storedValues);
+    setHasConflict(false);
+  }
   const methods = useForm<Values>({
-    defaultValues: storedValues as DefaultValues<Values>,
-    values: hasConflict ? storedValues : undefined,
+    defaultValues: baseValues as DefaultValues<Values>,
+    values: baseValues,
     resetOptions: { keepDirtyValues: true },
   });
 
@@ -51,7 +57,6 @@ export function useApiForm<Values extends FieldValues>(
 
   const submitValues = methods.handleSubmit(async (values) => {
     setErrorMessage(null);
-    setHasConflict(false);
     try {
       await saveValues(values);
       setIsSaved(true);

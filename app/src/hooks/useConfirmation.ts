@@ -17,3 +17,15 @@ export function useConfirmation(): (options: Options) => Promise<boolean> {
       ...options,
     });
 }
+
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  return () =>
+    requestConfirmation({
+      title: t('forms.discardTitle'),
+      message: t('forms.discardMessage'),
+      confirmLabel: t('forms.discard'),
+      cancelLabel: t('forms.keepEditing'),
+    });
+}

@@ -91,16 +91,6 @@ test('a repeated notification id is presented once', async () => {
   expect(notifications.presentNotification).toHaveBeenCalledTimes(1);
 });
 
-test('an emergency is announced in the app when notifications are refused', async () => {
-  const { services, socket, renderScreen } = createPushApp();
-  services.permissions.getStatus.mockResolvedValue('denied');
-  await renderScreen('PairPhone');
-
-  await socket.replayEvents(['alert', buildAlert()]);
-
-  expect(await screen.findByText('Rose made an emergency call')).toBeOnTheScreen();
-});
-
 test.each([
   ['Dashboard', DATA],
   ['Activity', { ...DATA, kind: 'noCalls' }],

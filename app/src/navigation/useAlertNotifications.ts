@@ -1,12 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AlertKind, type AlertResponse } from '@/api/types';
+import { AlertKind } from '@/api/types';
 import { showToast } from '@/components/Toast';
 import { useSocket } from '@/providers/RealtimeProvider';
 import { useMarkAlertRead } from '@/queries/alerts';
-import { usePushStatus, usePushTokenRegistration } from '@/queries/notifications';
+import { usePushTokenRegistration } from '@/queries/notifications';
 import { ALERT_ROUTES } from '@/screens/alerts/alertRoutes';
 import { useServices } from '@/services';
 import { useSessionStore } from '@/stores/session';
@@ -26,7 +26,6 @@ export function useAlertNotifications(): void {
   useNotificationChannels();
   usePushTokenRegistration();
   useLocalNotifications();
-  useEmergencyToast();
   useNotificationNavigation();
   useSignOutCleanup();
 }
@@ -59,20 +58,6 @@ function useLocalNotifications(): void {
         .catch(() => showToast(title, 'error'));
     });
   }, [notifications, socket]);
-}
-
-/** Announces an emergency on any open screen when no push can. */
-function useEmergencyToast(): void {
-  const { t } = useTranslation();
-  const socket = useSocket();
-  const pushStatus = usePushStatus();
-  const announceEmergency = useEffectEvent((alert: AlertResponse) => {
-    const isUnattended = alert.acknowledgedAt === null && alert.resolvedAt === null;
-    if (alert.kind === 'emergency' && isUnattended && pushStatus !== 'ready') {
-      showToast(t('alerts.active.emergency', { name: alert.seniorName }), 'error');
-    }
-  });
-  useEffect(() => socket.subscribe('alert', (alert) => announceEmergency(alert)), [socket]);
 }
 
 /** The caller renders the navigator, which is therefore ready when this effect runs. */

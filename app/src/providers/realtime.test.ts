@@ -123,11 +123,14 @@ test("a caregiver who became a video caller keeps none of the phone's contacts",
   await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).not.toContain('Leo'));
 });
 
-test('a 404 for a phone removes it', async () => {
+test('a 404 for a phone removes it, although the list cannot be refetched', async () => {
   const { api, renderScreen } = createTestApp();
+  await renderScreen('Dashboard', { phoneId: PHONE_ID });
+  await screen.findByText('5 people');
+  api.failRoute('GET /phones', 429, { code: 'rateLimited' });
   api.failRoute('GET /phones/:phoneId/contacts', 404, { code: 'notFound' });
 
-  await renderScreen('Contacts', { phoneId: PHONE_ID });
+  await pressButton(/^Contacts/);
 
   expect(await screen.findByText('No phones yet')).toBeVisible();
 });

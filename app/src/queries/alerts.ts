@@ -7,7 +7,7 @@ import {
   markAllAlertsRead,
   resolveAlert,
 } from '@/api/generated/alerts';
-import { AlertKind, type AlertResponse } from '@/api/types';
+import { AlertKind, type AlertResponse, type CaregiverPhone } from '@/api/types';
 import { useAccountId } from '@/stores/session';
 
 import { queryKeys } from './keys';
@@ -16,7 +16,7 @@ import { isCaregiverPhone } from './phoneCache';
 import { usePhones } from './phones';
 
 // The server declares the kinds from the most severe to the least.
-const KINDS_BY_SEVERITY = Object.values(AlertKind);
+export const ALERT_KINDS_BY_SEVERITY = Object.values(AlertKind);
 
 /** Reads every page: the server sorts by time, so an emergency may be on the last one. */
 async function fetchActiveAlerts(): Promise<AlertResponse[]> {
@@ -27,12 +27,23 @@ async function fetchActiveAlerts(): Promise<AlertResponse[]> {
     alerts.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor !== null);
-  return KINDS_BY_SEVERITY.flatMap((kind) => alerts.filter((alert) => alert.kind === kind));
+  return ALERT_KINDS_BY_SEVERITY.flatMap((kind) => alerts.filter((alert) => alert.kind === kind));
 }
 
 /** All unresolved alerts of the account's phones: most severe first, then newest first. */
 export function useActiveAlerts() {
   return useQuery({ queryKey: [...queryKeys.alerts, 'active'], queryFn: fetchActiveAlerts });
+}
+
+/** An emergency that a phone reports counts as unacknowledged until its alert has loaded. */
+export function usePhonesWithUnacknowledgedEmergency(): CaregiverPhone[] {
+  const phones = usePhones().data?.filter(isCaregiverPhone) ?? [];
+  const emergencies = useActiveAlerts().data?.filter(({ kind }) => kind === 'emergency') ?? [];
+  return phones.filter((phone) => {
+    const alerts = emergencies.filter(({ phoneId }) => phoneId === phone.id);
+    if (alerts.length === 0) return phone.activeAlertKinds.includes('emergency');
+    return alerts.some(({ acknowledgedAt }) => acknowledgedAt === null);
+  });
 }
 
 export function useResolvedAlerts() {

@@ -2,10 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { ApiForm } from '@/hooks/useApiForm';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useDiscardConfirmation } from '@/hooks/useConfirmation';
 import { UPLOAD_MUTATION_KEY } from '@/queries/media';
 
 import { Banner } from '../Banner';
@@ -39,7 +38,7 @@ export function FormScreen<Values extends FieldValues>({
   const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
   const isFinished = form.isSaved || isObsolete;
 
-  useDiscardConfirmation((isDirty || isUploading || isBusy) && !isFinished);
+  useUnsavedChangesGuard((isDirty || isUploading || isBusy) && !isFinished);
 
   const leaveScreen = useEffectEvent(() => (onFinished ? onFinished() : navigation.goBack()));
   useEffect(() => {
@@ -63,18 +62,12 @@ export function FormScreen<Values extends FieldValues>({
   return <Screen {...screen} footer={footer} />;
 }
 
-function useDiscardConfirmation(hasUnsavedChanges: boolean): void {
-  const { t } = useTranslation();
+function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void requestConfirmation({
-      title: t('forms.discardTitle'),
-      message: t('forms.discardMessage'),
-      confirmLabel: t('forms.discard'),
-      cancelLabel: t('forms.keepEditing'),
-    }).then((isConfirmed) => {
+    void confirmDiscard().then((isConfirmed) => {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });

@@ -139,3 +139,24 @@ test('the senior can be called from an alert while the app is offline', async ()
   await screen.findByText("You're offline");
   expect(screen.getByRole('button', { name: 'Call Rose' })).toBeEnabled();
 });
+
+test('an emergency shows on an unrelated screen', async () => {
+  const { api, renderScreen } = createTestApp();
+  serveAlerts(api, [buildAlert()]);
+
+  await renderScreen('PairPhone');
+
+  expect(await screen.findByRole('button', { name: 'See alert' })).toBeOnTheScreen();
+});
+
+test("another caregiver's acknowledgement removes the emergency banner", async () => {
+  const { api, socket, renderScreen } = createTestApp();
+  const alert = buildAlert();
+  serveAlerts(api, [alert]);
+  await renderScreen('PairPhone');
+  await screen.findByText('See alert');
+
+  await socket.replayEvents(['alert', Object.assign(alert, buildAcknowledgement('id', 'Daniel'))]);
+
+  await waitFor(() => expect(screen.queryByText('See alert')).toBeNull());
+});

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { CallOutcome } from '@/api/types';
 import { Chip } from '@/components/Chip';
+import { Row } from '@/components/Stack';
 import { spacing } from '@/styles/metrics';
 
 const OPTIONS = [null, ...Object.values(CallOutcome)];
@@ -16,22 +17,17 @@ interface OutcomeFilterProps {
 export function OutcomeFilter({ value, onChange }: OutcomeFilterProps) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('calls.filter')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
-      {OPTIONS.map((outcome) => (
-        <Chip
-          key={outcome}
-          label={outcome ? t(`calls.statuses.${outcome}`) : t('calls.all')}
-          isSelected={outcome === value}
-          onPress={() => onChange(outcome)}
-        />
-      ))}
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
+      <Row role="radiogroup" aria-label={t('calls.filter')} style={styles.chips}>
+        {OPTIONS.map((outcome) => (
+          <Chip
+            key={outcome}
+            label={outcome ? t(`calls.statuses.${outcome}`) : t('calls.all')}
+            isSelected={outcome === value}
+            onPress={() => onChange(outcome)}
+          />
+        ))}
+      </Row>
     </ScrollView>
   );
 }

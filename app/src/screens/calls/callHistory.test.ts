@@ -41,7 +41,7 @@ test('a call event adds a call in progress', async () => {
   const calls: CallResponse[] = [];
   const { socket } = await renderCallHistory(calls);
   await screen.findByText('No calls yet');
-  const call = buildCall({ outcome: null });
+  const call = buildCall({ outcome: null, startedAt: new Date().toISOString() });
   calls.push(call);
 
   await socket.replayEvents(['call', call]);

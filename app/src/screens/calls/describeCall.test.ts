@@ -1,6 +1,6 @@
 import { buildCall } from '@test/resources/callHistory';
 
-import { explainCall, getPartnerName } from './describeCall';
+import { explainCall, getPartnerName, getCallStatus } from './describeCall';
 
 test.each([
   ['connect', true, 'put the call straight through'],
@@ -27,4 +27,10 @@ test('explains why a call that connected was let through', () => {
 
 test('names a withheld number', () => {
   expect(getPartnerName({ name: null, formattedNumber: null })).toBe('Hidden number');
+});
+
+test('an old call without an outcome is not shown as in progress', () => {
+  const call = buildCall({ outcome: null, startedAt: '2026-01-01T12:00:00Z' });
+
+  expect(getCallStatus(call)).toBe('unreported');
 });

@@ -3,10 +3,14 @@ import type { IconName } from '@/components/Icon';
 import { i18n } from '@/localization/i18n';
 import type { Tone } from '@/styles/colors';
 
-type CallStatus = CallOutcome | 'inProgress';
+type CallStatus = CallOutcome | 'inProgress' | 'unreported';
+
+// A phone that lost power never reports how its call ended.
+const MAX_CALL_DURATION_MS = 3 * 60 * 60 * 1000;
 
 export const CALL_APPEARANCES: Record<CallStatus, { icon: IconName; tone: Tone }> = {
   inProgress: { icon: 'phone-in-talk', tone: 'primary' },
+  unreported: { icon: 'call', tone: 'neutral' },
   answered: { icon: 'call', tone: 'neutral' },
   autoAnswered: { icon: 'phone-callback', tone: 'neutral' },
   missed: { icon: 'phone-missed', tone: 'warning' },
@@ -17,7 +21,8 @@ export const CALL_APPEARANCES: Record<CallStatus, { icon: IconName; tone: Tone }
 };
 
 export function getCallStatus(call: CallResponse): CallStatus {
-  return call.outcome ?? 'inProgress';
+  const isRecent = Date.now() - Date.parse(call.startedAt) < MAX_CALL_DURATION_MS;
+  return call.outcome ?? (isRecent ? 'inProgress' : 'unreported');
 }
 
 /** The name or number of the other party. */
@@ -27,7 +32,7 @@ export function getPartnerName(partner: Pick<CallResponse, 'name' | 'formattedNu
 
 /** Says what happened to `call`, and which rule caused that. */
 export function explainCall(call: CallResponse, name: string): string {
-  const status = getCallStatus(call);
+  const status = call.outcome ?? 'inProgress';
   if (status === 'emergency') return i18n.t(`calls.emergency.${getDialResult(call)}`, { name });
 
   const result = i18n.t(`calls.results.${call.direction}.${status}`, { name });

@@ -2,17 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ContactResponse } from '@/api/types';
-import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
 import { ListGroup } from '@/components/ListGroup';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useDeleteContact } from '@/queries/contacts';
+import { DeleteButton } from '@/screens/common/DeleteButton';
 import { PhotoField } from '@/screens/common/PhotoField';
 import { spacing } from '@/styles/metrics';
 
@@ -23,20 +21,10 @@ export function ContactForm(options: ContactFormOptions) {
   const { t } = useTranslation();
   const phone = useCurrentPhone();
   const deleteContact = useDeleteContact(phone.id);
-  const requestConfirmation = useConfirmation();
   const { form, isVideoOn, videoCallers, hasInviteFailed } = useContactForm(options);
   const { control } = form.methods;
   const { contact } = options;
   const [isNew] = useState(contact === undefined);
-
-  async function confirmDeletion({ id, name }: ContactResponse) {
-    const isConfirmed = await requestConfirmation({
-      title: t('contacts.deleteTitle', { name }),
-      message: t('contacts.deleteMessage', { name: phone.seniorName }),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) deleteContact.mutate(id);
-  }
 
   return (
     <FormScreen
@@ -97,14 +85,14 @@ export function ContactForm(options: ContactFormOptions) {
         />
       </ListGroup>
       {contact && !isNew && (
-        <Button
-          variant="text"
-          tone="danger"
-          icon="delete"
+        <DeleteButton
           label={t('contacts.delete')}
-          requiresConnection
+          confirmation={{
+            title: t('contacts.deleteTitle', { name: contact.name }),
+            message: t('contacts.deleteMessage', { name: phone.seniorName }),
+          }}
           isLoading={deleteContact.isPending}
-          onPress={() => void confirmDeletion(contact)}
+          onConfirm={() => deleteContact.mutate(contact.id)}
         />
       )}
     </FormScreen>

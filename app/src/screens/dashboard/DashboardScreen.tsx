@@ -40,6 +40,7 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
       subtitle={subtitle}
       headerLeading={<Avatar name={phone.seniorName} photoUrl={phone.photoUrl} />}
       query={phonesQuery}
+      alertsShownForPhoneId={phone.id}
       footer={<CallButton phone={phone} />}
     >
       <ActiveAlerts />

@@ -43,7 +43,6 @@ test.each<[string, Partial<EmergencyResponse>, string]>([
 test.each<[Channel[], string]>([
   [['email', 'push', 'sms'], 'By notification, text and e-mail'],
   [['email'], 'By e-mail'],
-  [[], "Alerts can't reach them"],
 ])('channels %j read "%s"', (channels, expectedText) => {
   expect(describeChannels(channels)).toBe(expectedText);
 });

@@ -38,7 +38,6 @@ export function describeChoices(config: EmergencyResponse): string {
 
 /** "By notification, text and e-mail". */
 export function describeChannels(channels: Channel[]): string {
-  if (channels.length === 0) return i18n.t('emergency.noChannel');
   const labels = Object.values(Channel)
     .filter((channel) => channels.includes(channel))
     .map((channel) => i18n.t(`emergency.channels.${channel}`));

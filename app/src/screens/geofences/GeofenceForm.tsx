@@ -9,9 +9,10 @@ import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useRepeatableSave } from '@/hooks/useRepeatableSave';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useDeleteGeofence, useSaveGeofence } from '@/queries/geofences';
+import { DeleteButton } from '@/screens/common/DeleteButton';
 import { getFix } from '@/screens/location/fix';
 import { formatCoordinates, parseCoordinates, type Coordinates } from '@/utils/geo';
 
@@ -23,9 +24,8 @@ const DEFAULT_RADIUS_M = 150;
 export function GeofenceForm({ geofence }: { geofence?: GeofenceResponse }) {
   const { t } = useTranslation();
   const phone = useCurrentPhone();
-  const saveGeofence = useSaveGeofence(phone.id);
+  const saveGeofence = useRepeatableSave(useSaveGeofence(phone.id).mutateAsync);
   const deleteGeofence = useDeleteGeofence(phone.id);
-  const requestConfirmation = useConfirmation();
   // Saving again after a lost response sends the same id, and so creates no second geofence.
   const [newGeofenceId] = useState(randomUUID);
   const fix = getFix(phone);
@@ -41,7 +41,7 @@ export function GeofenceForm({ geofence }: { geofence?: GeofenceResponse }) {
     async ({ coordinates, ...values }) => {
       const center = parseCoordinates(coordinates);
       if (!center) throw new Error('the form was submitted with invalid coordinates');
-      await saveGeofence.mutateAsync({ ...values, ...center });
+      await saveGeofence({ ...values, ...center });
     },
   );
   const { control, setError, setValue } = form.methods;
@@ -59,15 +59,6 @@ export function GeofenceForm({ geofence }: { geofence?: GeofenceResponse }) {
   function submitForm() {
     if (center) form.submit();
     else setError('coordinates', { message: t('geofences.centerInvalid') }, { shouldFocus: true });
-  }
-
-  async function confirmDeletion({ id, name: geofenceName }: GeofenceResponse) {
-    const isConfirmed = await requestConfirmation({
-      title: t('geofences.deleteTitle', { name: geofenceName }),
-      message: t('geofences.deleteMessage', { name: phone.seniorName }),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) deleteGeofence.mutate(id);
   }
 
   return (
@@ -103,14 +94,14 @@ export function GeofenceForm({ geofence }: { geofence?: GeofenceResponse }) {
         hint={t('geofences.coordinatesHint')}
       />
       {geofence && (
-        <Button
-          variant="text"
-          tone="danger"
-          icon="delete"
+        <DeleteButton
           label={t('geofences.delete')}
-          requiresConnection
+          confirmation={{
+            title: t('geofences.deleteTitle', { name: geofence.name }),
+            message: t('geofences.deleteMessage', { name: phone.seniorName }),
+          }}
           isLoading={deleteGeofence.isPending}
-          onPress={() => void confirmDeletion(geofence)}
+          onConfirm={() => deleteGeofence.mutate(geofence.id)}
         />
       )}
     </FormScreen>

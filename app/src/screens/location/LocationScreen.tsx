@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EmergencyBanner } from '@/components/EmergencyBanner';
 import { GradientPanel } from '@/components/GradientPanel';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Stack';
 import type { ScreenProps } from '@/navigation/types';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useGeofences } from '@/queries/geofences';
-import { radius, spacing } from '@/styles/metrics';
+import { radius, sizes, spacing } from '@/styles/metrics';
 
 import { getFix, getSurroundingArea } from './fix';
 import { LocationPanel } from './LocationPanel';
@@ -34,6 +35,9 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
           onPress={() => navigation.goBack()}
         />
       </View>
+      <View style={[styles.banners, { top: insets.top + sizes.row + spacing.md }]}>
+        <EmergencyBanner />
+      </View>
       {fix ? (
         <PhoneMap
           isInteractive
@@ -56,6 +60,13 @@ export function LocationScreen({ navigation }: ScreenProps<'Location'>) {
 
 const styles = StyleSheet.create({
   backButton: { position: 'absolute', left: spacing.md, zIndex: 1 },
+  banners: {
+    position: 'absolute',
+    left: spacing.md,
+    right: sizes.row + spacing.md,
+    gap: spacing.sm,
+    zIndex: 1,
+  },
   // The map continues behind the panel's rounded corners.
   map: { flex: 1, marginBottom: -radius.sheet, borderRadius: 0 },
 });

@@ -78,18 +78,13 @@ export function OnboardingScreen() {
         onScroll={({ nativeEvent }) => trackSettledCard(nativeEvent.contentOffset.x)}
       >
         {CARDS.map(({ key, Illustration }, index) => (
-          <ScrollView
-            key={key}
-            aria-hidden={index !== cardIndex}
-            style={{ width }}
-            contentContainerStyle={styles.card}
-          >
+          <ScrollView key={key} style={{ width }} contentContainerStyle={styles.card}>
             <GradientPanel style={{ height: PANEL_HEIGHT * scale }}>
               <View style={{ transform: [{ scale }] }}>
                 <Illustration />
               </View>
             </GradientPanel>
-            <Column gap="md">
+            <Column gap="md" aria-hidden={index !== cardIndex}>
               <Text role="heading" variant="page" isCentered style={styles.title}>
                 {t(`onboarding.${key}.title`)}
               </Text>

@@ -1,10 +1,10 @@
-import { AlertKind, type CaregiverPhone, type PhoneResponse } from '@/api/types';
+import type { CaregiverPhone, PhoneResponse } from '@/api/types';
 import { i18n } from '@/localization/i18n';
+import { ALERT_KINDS_BY_SEVERITY } from '@/queries/alerts';
 import { isCaregiverPhone } from '@/queries/phoneCache';
 
 const UNKNOWN_VALUE = '–';
 const SIGNAL_STRENGTHS = ['none', 'weak', 'fair', 'good', 'strong'] as const;
-const ALERT_KINDS_BY_SEVERITY = Object.values(AlertKind);
 
 export function isBatteryLow(phone: CaregiverPhone): boolean {
   return phone.batteryPct !== null && phone.batteryPct <= phone.lowBatteryPct;

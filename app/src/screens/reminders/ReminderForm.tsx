@@ -3,16 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReminderResponse, ReminderType } from '@/api/types';
-import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
 import { ListGroup } from '@/components/ListGroup';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useConfirmation } from '@/hooks/useConfirmation';
 import { useRepeatableSave } from '@/hooks/useRepeatableSave';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useDeleteReminder, useSaveReminder, type ReminderDraft } from '@/queries/reminders';
+import { DeleteButton } from '@/screens/common/DeleteButton';
 import { useTimeZoneNote } from '@/screens/common/usePhonePresence';
 
 import { getPresetValues, getStoredValues } from './reminderValues';
@@ -33,22 +32,12 @@ export function ReminderForm({ type, reminder }: ReminderFormProps) {
   const { mutateAsync: saveDraft } = useSaveReminder(phone.id);
   const saveReminder = useRepeatableSave<ReminderDraft>(saveDraft);
   const deleteReminder = useDeleteReminder(phone.id);
-  const requestConfirmation = useConfirmation();
   const [newReminderId] = useState(randomUUID);
   const [isRecording, setIsRecording] = useState(false);
   const form = useApiForm(reminder ? getStoredValues(reminder) : getPresetValues(type), (values) =>
     saveReminder({ ...values, id: reminder?.id ?? newReminderId }),
   );
   const { control } = form.methods;
-
-  async function confirmDeletion({ id }: ReminderResponse) {
-    const isConfirmed = await requestConfirmation({
-      title: t('reminders.deleteTitle'),
-      message: t('reminders.deleteMessage', { name: phone.seniorName }),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) deleteReminder.mutate(id);
-  }
 
   return (
     <FormScreen
@@ -84,14 +73,14 @@ export function ReminderForm({ type, reminder }: ReminderFormProps) {
         onRecordingChange={setIsRecording}
       />
       {reminder && (
-        <Button
-          variant="text"
-          tone="danger"
-          icon="delete"
+        <DeleteButton
           label={t('reminders.delete')}
-          requiresConnection
+          confirmation={{
+            title: t('reminders.deleteTitle'),
+            message: t('reminders.deleteMessage', { name: phone.seniorName }),
+          }}
           isLoading={deleteReminder.isPending}
-          onPress={() => void confirmDeletion(reminder)}
+          onConfirm={() => deleteReminder.mutate(reminder.id)}
         />
       )}
     </FormScreen>

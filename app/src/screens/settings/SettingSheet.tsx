@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { useDiscardConfirmation } from '@/hooks/useConfirmation';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useIsOffline } from '@/stores/connection';
 
@@ -24,21 +24,13 @@ export function SettingSheet({ definition, settings, onClose }: SettingSheetProp
   const { id, Editor, describeValue } = definition;
   const name = useCurrentPhone().seniorName;
   const isOffline = useIsOffline();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation();
   const draft = useSettingsDraft(settings, onClose);
 
   async function requestClose() {
     // The sheet is the only place that shows a failed save, so it waits for the result.
     if (draft.isSaving) return;
-    const canClose =
-      !draft.isDirty ||
-      (await requestConfirmation({
-        title: t('forms.discardTitle'),
-        message: t('forms.discardMessage'),
-        confirmLabel: t('forms.discard'),
-        cancelLabel: t('forms.keepEditing'),
-      }));
-    if (canClose) onClose();
+    if (!draft.isDirty || (await confirmDiscard())) onClose();
   }
 
   const footer = (

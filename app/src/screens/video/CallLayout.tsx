@@ -3,11 +3,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EmergencyBanner } from '@/components/EmergencyBanner';
 import { Column, Row } from '@/components/Stack';
 import { callColors } from '@/styles/callColors';
 import { spacing } from '@/styles/metrics';
-
-import { CallEmergencyBanner } from './CallEmergencyBanner';
 
 interface CallLayoutProps extends PropsWithChildren {
   header?: ReactNode;
@@ -32,7 +31,7 @@ export function CallLayout({ header, controls, hasScrims = false, children }: Ca
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
-        <CallEmergencyBanner />
+        <EmergencyBanner />
         {children}
       </ScrollView>
       {hasScrims && <LinearGradient colors={[scrimEdge, scrim]} style={styles.bottomFade} />}

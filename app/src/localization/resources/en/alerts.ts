@@ -7,6 +7,7 @@ export const alerts = {
     "You'll hear about emergency calls, a low battery, or anything else that needs you.",
   openChannels: 'Check how alerts reach you',
   loadFailed: "We couldn't check for new alerts",
+  openAlert: 'See alert',
   markAllRead: 'Mark all read',
   unread: 'Unread',
   seeAll: 'See all {{alertCount}} alerts',

@@ -11,6 +11,7 @@ export const calls = {
   types: { in: 'Incoming', out: 'Outgoing', video: 'Video' },
   statuses: {
     inProgress: 'In progress',
+    unreported: 'Result unknown',
     answered: 'Answered',
     missed: 'Missed',
     blocked: 'Blocked',

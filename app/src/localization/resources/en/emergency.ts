@@ -21,7 +21,6 @@ export const emergency = {
   ownName: '{{name}} (you)',
   channels: { push: 'notification', sms: 'text', email: 'e-mail' },
   channelList: 'By {{channels}}',
-  noChannel: "Alerts can't reach them",
   list: '{{items}} and {{lastItem}}',
   confirmChoices: 'Save these choices',
   saved: 'Emergency choices saved',

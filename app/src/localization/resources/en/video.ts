@@ -18,10 +18,6 @@ export const video = {
     connected: 'Connected',
     reconnecting: 'Reconnecting…',
   },
-  emergency: {
-    title: '{{name}} made an emergency call',
-    open: 'See alert',
-  },
   end: {
     hungUp: { title: 'Call ended', message: 'The call with {{name}} ended before it connected.' },
     declined: { title: 'Call declined', message: "{{name}} didn't take the call this time." },

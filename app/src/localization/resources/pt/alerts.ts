@@ -9,6 +9,7 @@ export const alerts: typeof en.alerts = {
     'Avisamos de chamadas de emergência, bateria fraca e tudo o que precise da sua atenção.',
   openChannels: 'Ver como recebe os alertas',
   loadFailed: 'Não foi possível ver se há novos alertas',
+  openAlert: 'Ver alerta',
   markAllRead: 'Marcar como lidos',
   unread: 'Por ler',
   seeAll: 'Ver os {{alertCount}} alertas',

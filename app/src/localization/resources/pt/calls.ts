@@ -13,6 +13,7 @@ export const calls: typeof en.calls = {
   types: { in: 'Recebida', out: 'Efetuada', video: 'Vídeo' },
   statuses: {
     inProgress: 'A decorrer',
+    unreported: 'Resultado desconhecido',
     answered: 'Atendida',
     missed: 'Não atendida',
     blocked: 'Bloqueada',

@@ -29,7 +29,6 @@ export const emergency: typeof en.emergency = {
   ownName: '{{name}} (eu)',
   channels: { push: 'notificação', sms: 'SMS', email: 'e-mail' },
   channelList: 'Por {{channels}}',
-  noChannel: 'Não consegue receber alertas',
   list: '{{items}} e {{lastItem}}',
   confirmChoices: 'Guardar estas escolhas',
   saved: 'Escolhas de emergência guardadas',

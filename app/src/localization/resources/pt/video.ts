@@ -20,10 +20,6 @@ export const video: typeof en.video = {
     connected: 'Em chamada',
     reconnecting: 'A restabelecer ligação…',
   },
-  emergency: {
-    title: '{{name}} fez uma chamada de emergência',
-    open: 'Ver alerta',
-  },
   end: {
     hungUp: {
       title: 'Chamada terminada',
