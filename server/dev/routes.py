@@ -8,6 +8,7 @@ from sqlalchemy import update
 from dev.gateways import Outbox, OutboxMessage
 from kinline.db import db
 from kinline.errors import UnauthenticatedError
+from kinline.modules.devices.auth import get_bearer_token
 from kinline.modules.devices.models import Device
 from kinline.modules.devices.service import hash_device_token
 from kinline.modules.phones.models import ManagedPhone
@@ -37,8 +38,7 @@ def create_dev_blueprint(outbox: Outbox) -> APIBlueprint:
     @blueprint.output(EmptySchema, status_code=204)
     def backdate_device(body: BackdateRequest) -> None:
         # Not `device_auth`, which would first move `last_seen_at` to the present.
-        token = request.authorization.token if request.authorization else None
-        _move_timestamps_back(token or "", timedelta(minutes=body.minutes))
+        _move_timestamps_back(get_bearer_token(), timedelta(minutes=body.minutes))
 
     return blueprint
 

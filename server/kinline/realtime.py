@@ -12,6 +12,8 @@ from kinline.schemas import Schema
 from kinline.socket_manager import SocketManager
 
 MAX_EVENT_BYTES = 256 * 1024
+# Pings are most of an idle socket's cost. This stays under a proxy's usual 60-second timeout.
+PING_INTERVAL_SECONDS = 50
 
 socketio = SocketIO()
 
@@ -35,6 +37,8 @@ def init_realtime(app: Flask, config: Config) -> None:
         client_manager=SocketManager(config),
         cors_allowed_origins=config.socket_allowed_origins,
         transports=["websocket"],
+        ping_interval=PING_INTERVAL_SECONDS,
+        ping_timeout=PING_INTERVAL_SECONDS,
         max_http_buffer_size=MAX_EVENT_BYTES,
         # Handles one socket's events in the order in which they were sent.
         async_handlers=False,

@@ -1,5 +1,7 @@
 """Production entry of the API: `gunicorn --config python:kinline.gunicorn_config`."""
 
+import gc
+
 import gevent
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -11,6 +13,9 @@ from kinline.websocket_limits import limit_websockets
 
 # This debugging aid keeps the stack that spawned each greenlet: 4 KB for each socket.
 gevent.config.track_greenlet_tree = False
+# At the default of 700, requests in flight age into the oldest generation, and each collection of
+# that one pauses the process to visit every socket.
+gc.set_threshold(20_000)
 
 flask_app = create_production_app()
 init_request_logs(flask_app)

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, func, select, update
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, select, update
 
 from kinline.clock import get_current_time
 from kinline.db import db
@@ -22,13 +22,6 @@ TIMEOUT_CUTOFF: BindParameter[datetime] = bindparam(
 # Sync commands never time out: they are offered until the device acknowledges them.
 IS_TIMED_OUT = and_(Command.sync_version.is_(None), Command.created_at <= TIMEOUT_CUTOFF)
 IS_PENDING = and_(IS_UNACKNOWLEDGED, ~IS_TIMED_OUT)
-COUNT_PENDING_COMMANDS = select(func.count()).where(
-    Command.phone_id == bindparam("phone_id"), IS_PENDING
-)
-
-
-def count_pending_commands(phone: ManagedPhone) -> int:
-    return db.session.execute(COUNT_PENDING_COMMANDS, {"phone_id": phone.id}).scalar_one()
 
 
 def deliver_commands(phone: ManagedPhone) -> list[CommandResponse]:

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
 
-from kinline.clock import get_current_time
 from kinline.modules.accounts.auth import account_auth, get_account_rate_limit_key
 from kinline.modules.commands import lifecycle, service
+from kinline.modules.commands.heartbeat import record_heartbeat
 from kinline.modules.commands.schemas import (
     CommandAcknowledgement,
     CommandListResponse,
@@ -13,7 +13,12 @@ from kinline.modules.commands.schemas import (
     CommandsQuery,
     HeartbeatResponse,
 )
-from kinline.modules.devices.auth import device_auth, get_current_device, get_device_phone
+from kinline.modules.devices.auth import (
+    device_auth,
+    get_bearer_token,
+    get_current_device,
+    get_device_phone,
+)
 from kinline.modules.phones.authorization import PhoneAccess, require_role
 from kinline.modules.phones.models import CAREGIVER_ROLES
 from kinline.rate_limits import limiter
@@ -50,15 +55,10 @@ def retry_sync(access: PhoneAccess) -> None:
 
 
 @blueprint.post("/device/heartbeat")
-@blueprint.auth_required(device_auth)
+@blueprint.doc(security=device_auth.name)
 @blueprint.output(HeartbeatResponse)
 def send_heartbeat() -> HeartbeatResponse:
-    phone = get_current_device().phone
-    return HeartbeatResponse(
-        paired=phone is not None,
-        pending_command_count=lifecycle.count_pending_commands(phone) if phone else 0,
-        server_time=get_current_time(),
-    )
+    return record_heartbeat(get_bearer_token())
 
 
 @blueprint.get("/device/commands")

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from apiflask import HTTPTokenAuth
+from flask import request
 from sqlalchemy import bindparam, select
 
 from kinline.clock import get_current_time
@@ -68,6 +69,12 @@ def authenticate_principal(token: str) -> Principal:
 
 device_auth = HTTPTokenAuth(name="DeviceToken", description="The token from /device/register.")
 device_auth.verify_token(authenticate_device)
+
+
+def get_bearer_token() -> str:
+    """Return the request's token, or an empty one, which authentication refuses."""
+    token = request.authorization.token if request.authorization else None
+    return token or ""
 
 
 def get_current_device() -> DeviceIdentity:

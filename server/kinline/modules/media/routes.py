@@ -12,7 +12,7 @@ from kinline.modules.accounts.auth import (
     get_account_rate_limit_key,
     get_current_account,
 )
-from kinline.modules.devices.auth import authenticate_principal, device_auth
+from kinline.modules.devices.auth import authenticate_principal, device_auth, get_bearer_token
 from kinline.modules.media import service
 from kinline.modules.media.authorization import get_readable_media_file
 from kinline.modules.media.processing import MAX_PHOTO_BYTES
@@ -67,8 +67,7 @@ def upload_account_media(body: UploadRequest) -> MediaResponse:
 @blueprint.doc(security=[account_auth.name, device_auth.name])
 @blueprint.output(FileSchema(), content_type="application/octet-stream")
 def download_media(media_id: UUID) -> Response:
-    token = request.authorization.token if request.authorization else None
-    media_file = get_readable_media_file(authenticate_principal(token or ""), media_id)
+    media_file = get_readable_media_file(authenticate_principal(get_bearer_token()), media_id)
     response = send_file(service.get_media_path(media_id), mimetype=media_file.content_type)
     response.cache_control.private = True
     response.headers["X-Content-Type-Options"] = "nosniff"
