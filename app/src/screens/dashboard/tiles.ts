@@ -6,7 +6,7 @@ import type { Tone } from '@/styles/colors';
 import { formatDayAndTime } from '@/utils/formatTime';
 import { parseWallClock, toWallClock } from '@/utils/wallClock';
 
-export interface TileFacts extends PhoneSummaryResponse {
+interface TileFacts extends PhoneSummaryResponse {
   phone: CaregiverPhone;
   isPhoneOnline: boolean;
 }
