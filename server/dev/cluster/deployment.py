@@ -61,7 +61,7 @@ class Deployment:
         self, program: str, /, *arguments: str, **variables: str
     ) -> subprocess.CompletedProcess[str]:
         return subprocess.run(
-            [self.bin_directory / program, *arguments],
+            self._build_command(program, arguments),
             cwd=self.directory,
             env=self.environment | variables,
             capture_output=True,
@@ -76,10 +76,14 @@ class Deployment:
         self, name: str, program: str, /, *arguments: str, **variables: str
     ) -> ManagedProcess:
         return ManagedProcess(
-            command=[self.bin_directory / program, *arguments],
+            command=self._build_command(program, arguments),
             log_path=self.directory / f"{name}.log",
             environment=self.environment | variables,
         )
+
+    def _build_command(self, program: str, arguments: tuple[str, ...]) -> list[str | Path]:
+        # `poetry -C server install` writes shebangs that are relative to the server directory.
+        return [self.bin_directory / "python", self.bin_directory / program, *arguments]
 
 
 @contextmanager
