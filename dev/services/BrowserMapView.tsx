@@ -75,8 +75,8 @@ function createMap(
     fadeDuration: 0,
     // As on a phone, this confines the centre; the `maxBounds` option would confine the viewport.
     transformConstrain: ({ lng, lat }, zoom) => ({
-      center: new LngLat(clamp(lng, west, east), clamp(lat, south, north)),
-      zoom: clamp(zoom, limits.minZoom, limits.maxZoom),
+      center: new LngLat(clampNumber(lng, west, east), clampNumber(lat, south, north)),
+      zoom: clampNumber(zoom, limits.minZoom, limits.maxZoom),
     }),
   });
   map.touchZoomRotate.disableRotation();
@@ -107,6 +107,6 @@ function MapMarker({ map, lat, lng, element }: NonNullable<MapViewProps['marker'
   return createPortal(element, container);
 }
 
-function clamp(value: number, min: number, max: number): number {
+function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
