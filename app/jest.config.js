@@ -38,4 +38,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 60_000,
+  // Each whole-app test file loads React Native again.
+  workerIdleMemoryLimit: '1500MB',
 };
