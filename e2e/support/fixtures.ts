@@ -93,6 +93,8 @@ export const test = baseTest.extend<Fixtures>({
       return openPage('/?simulator', {
         storage: { deviceToken },
         viewport: { width: 1280, height: 900 },
+        // A test may pause the page's timers, and a fade-in would then never start.
+        reducedMotion: 'reduce',
       });
     }),
 });
