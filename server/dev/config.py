@@ -1,6 +1,7 @@
 import os
 from pathlib import Path
 
+import click
 from pydantic import SecretStr
 from sqlalchemy import make_url
 
@@ -32,5 +33,5 @@ def load_dev_config() -> Config:
 
 
 def get_data_directory(database_url: str) -> Path:
-    """Return the directory of the files that belong to one database."""
-    return DEV_DIRECTORY.parent / "var" / str(make_url(database_url).database)
+    """Return the directory of one database's files. Like the database, it outlives a checkout."""
+    return Path(click.get_app_dir("kinline-dev")) / str(make_url(database_url).database)

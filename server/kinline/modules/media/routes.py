@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from apiflask import APIBlueprint, FileSchema
-from flask import Response, request, send_file
+from flask import Response, request, send_from_directory
 
 from kinline.db import commit_transaction
 from kinline.modules.accounts.auth import (
@@ -68,7 +68,8 @@ def upload_account_media(body: UploadRequest) -> MediaResponse:
 @blueprint.output(FileSchema(), content_type="application/octet-stream")
 def download_media(media_id: UUID) -> Response:
     media_file = get_readable_media_file(authenticate_principal(get_bearer_token()), media_id)
-    response = send_file(service.get_media_path(media_id), mimetype=media_file.content_type)
+    path = service.get_media_path(media_id)
+    response = send_from_directory(path.parent, path.name, mimetype=media_file.content_type)
     response.cache_control.private = True
     response.headers["X-Content-Type-Options"] = "nosniff"
     return response
