@@ -18,7 +18,7 @@ export const browserMaps: Maps = {
       glyphsUrl: 'glyphs://{fontstack}/{range}',
     }),
   MapView: (props) => (
-    <Suspense>
+    <Suspense fallback={<div data-testid="map" style={{ flex: 1 }} />}>
       <BrowserMapView {...props} />
     </Suspense>
   ),
