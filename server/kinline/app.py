@@ -28,7 +28,6 @@ def create_app(config: Config, gateways: Gateways) -> APIFlask:
         static_folder=None,  # type: ignore[arg-type]
     )
     app.config.update(
-        SECRET_KEY=config.secret_key.get_secret_value(),
         MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
         MAIL_SERVER=config.mail_server,
         MAIL_PORT=config.mail_port,

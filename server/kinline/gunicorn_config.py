@@ -2,9 +2,17 @@
 
 import resource
 
+from gunicorn.glogging import Logger
+
 from kinline.logs import LOGGING_CONFIG
 
 MAX_OPEN_FILE_COUNT = 65_536
+
+
+class _ErrorLogger(Logger):  # type: ignore[misc]
+    def access(self, *_arguments: object) -> None:
+        """`kinline.request_logs` logs requests, so gunicorn need not build a line to discard."""
+
 
 wsgi_app = "kinline.wsgi:app"
 worker_class = "gevent"
@@ -21,6 +29,7 @@ forwarded_allow_ips = ""
 # Instances on one host would compete for the same socket path.
 control_socket_disable = True
 logconfig_dict = LOGGING_CONFIG
+logger_class = _ErrorLogger
 
 
 def on_starting(_arbiter: object) -> None:

@@ -24,7 +24,7 @@ def _summarize_exception(_logger: WrappedLogger, _method: str, event: EventDict)
     error = exc_info if isinstance(exc_info, BaseException) else exc_info[1]
     event["exceptions"] = [_describe_exception(cause) for cause in _walk_causes(error)]
     # Celery and gunicorn format the exception or the URL into their message; keep the template.
-    if not event["_from_structlog"]:
+    if "_record" in event:
         event["event"] = str(event["_record"].msg)
     return event
 
@@ -56,21 +56,22 @@ def _describe_exception(error: BaseException) -> dict[str, object]:
     }
 
 
-CONTEXT_PROCESSORS: list[Processor] = [
+SHARED_PROCESSORS: list[Processor] = [
     structlog.contextvars.merge_contextvars,
-    structlog.stdlib.add_log_level,
-    structlog.stdlib.add_logger_name,
+    structlog.processors.add_log_level,
     structlog.processors.TimeStamper(fmt="iso"),
+    _summarize_exception,
 ]
+# For the libraries, which log through `logging`.
 LOGGING_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {
         "json": {
             "()": structlog.stdlib.ProcessorFormatter,
-            "foreign_pre_chain": CONTEXT_PROCESSORS,
             "processors": [
-                _summarize_exception,
+                *SHARED_PROCESSORS,
+                structlog.stdlib.add_logger_name,
                 _omit_malformed_request,
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 structlog.processors.JSONRenderer(),
@@ -91,7 +92,7 @@ def configure_logging() -> None:
     logging.config.dictConfig(LOGGING_CONFIG)
     logging.captureWarnings(True)
     structlog.configure(
-        processors=[*CONTEXT_PROCESSORS, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
-        logger_factory=structlog.stdlib.LoggerFactory(),
+        processors=[*SHARED_PROCESSORS, structlog.processors.JSONRenderer()],
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )

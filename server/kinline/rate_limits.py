@@ -9,6 +9,7 @@ from kinline.redis_client import REDIS_TIMEOUT_SECONDS
 
 # A care home or a mobile carrier puts many users behind one address.
 IP_ADDRESS_LIMIT = "120/minute"
+DEVICE_REPORT_PATHS = {"/device/calls", "/device/heartbeat", "/device/telemetry"}
 
 limiter = Limiter(get_remote_address)
 
@@ -28,9 +29,9 @@ def init_rate_limits(app: Flask, config: Config) -> None:
 
 
 @limiter.request_filter
-def _is_call_start() -> bool:
-    """The limiter probes a failed Redis during any request, which must not delay a dial."""
-    return request.endpoint == "calls.start_call"
+def _is_device_report() -> bool:
+    """The limiter probes a failed Redis during any other request, which must not delay these."""
+    return request.path in DEVICE_REPORT_PATHS
 
 
 def is_failure(response: Response) -> bool:
