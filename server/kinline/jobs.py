@@ -1,20 +1,28 @@
 """The Celery application. A task runs in a Flask application context, as one transaction."""
 
+import time
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
 from typing import TYPE_CHECKING, Any
 
+import structlog
 from celery import Celery, Task
 from flask import Flask
 from structlog.contextvars import bound_contextvars
 
 from kinline.config import Config
 from kinline.db import commit_transaction
-from kinline.redis_client import REDIS_TIMEOUT_SECONDS, submit_redis_write
+from kinline.redis_client import REDIS_TIMEOUT_SECONDS
 
 if TYPE_CHECKING:
     PeriodicTask = Task[[], None]
+
+MAX_SEND_DELAY_SECONDS = 5
+
+logger = structlog.get_logger()
+_task_sender = ThreadPoolExecutor(max_workers=1, thread_name_prefix="task-sender")
 
 
 class _TransactionalTask(Task):  # type: ignore[type-arg]
@@ -29,7 +37,20 @@ class _TransactionalTask(Task):  # type: ignore[type-arg]
 class _NonBlockingCelery(Celery):
     def send_task(self, *args: Any, **kwargs: Any) -> None:  # type: ignore[override]
         """A request must not wait for an unreachable broker: a sweep finds the work later."""
-        submit_redis_write(partial(super().send_task, *args, **kwargs))
+        deadline = time.monotonic() + MAX_SEND_DELAY_SECONDS
+        send_task = partial(super().send_task, *args, **kwargs)
+        _task_sender.submit(_send_before_deadline, send_task, deadline)
+
+
+def _send_before_deadline(send_task: Callable[[], object], deadline: float) -> None:
+    """Dropping a late task bounds the queue while Redis hangs."""
+    if time.monotonic() > deadline:
+        logger.warning("redis_write_dropped")
+        return
+    try:
+        send_task()
+    except Exception:
+        logger.exception("redis_write_failed")
 
 
 celery_app = _NonBlockingCelery("kinline", task_cls=_TransactionalTask)

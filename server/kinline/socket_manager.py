@@ -2,17 +2,20 @@
 
 import json
 import time
+from collections import deque
 from collections.abc import Iterator
-from functools import partial
+from concurrent.futures import ThreadPoolExecutor
 
 import structlog
 from redis import RedisError
 from socketio import Manager, PubSubManager
 
 from kinline.config import Config
-from kinline.redis_client import get_redis_client, submit_redis_write
+from kinline.redis_client import get_redis_client
 
 RESUBSCRIBE_DELAY_SECONDS = 1
+
+Message = dict[str, object]
 
 logger = structlog.get_logger()
 
@@ -33,17 +36,31 @@ class SocketManager(PubSubManager, _DisconnectingManager):  # type: ignore[misc]
     def __init__(self, config: Config) -> None:
         super().__init__(channel=f"{config.redis_key_prefix}socketio")
         self._redis_client = get_redis_client(config.redis_url)
+        self._unsent_messages: deque[Message] = deque()
+        # One thread keeps the messages in order, which video signalling needs.
+        self._sender = ThreadPoolExecutor(max_workers=1, thread_name_prefix="event-sender")
 
-    def _publish(self, data: dict[str, object]) -> None:
-        submit_redis_write(partial(self._redis_client.publish, self.channel, json.dumps(data)))
+    def _publish(self, data: Message) -> None:
+        self._unsent_messages.append(data)
+        self._sender.submit(self._send_batch)
 
-    def _listen(self) -> Iterator[bytes]:
+    def _send_batch(self) -> None:
+        """Send every unsent message in one JSON array. A failure drops them all."""
+        batch = [self._unsent_messages.popleft() for _ in range(len(self._unsent_messages))]
+        if not batch:
+            return
+        try:
+            self._redis_client.publish(self.channel, json.dumps(batch))
+        except RedisError:
+            logger.exception("redis_write_failed")
+
+    def _listen(self) -> Iterator[Message]:
         while True:
             try:
                 with self._redis_client.pubsub(ignore_subscribe_messages=True) as subscription:
                     subscription.subscribe(self.channel)
-                    for message in subscription.listen():  # type: ignore[no-untyped-call]
-                        yield message["data"]
+                    for batch in subscription.listen():  # type: ignore[no-untyped-call]
+                        yield from json.loads(batch["data"])
             except RedisError:
                 logger.warning("redis_subscription_lost")
                 time.sleep(RESUBSCRIBE_DELAY_SECONDS)
