@@ -7,6 +7,9 @@ from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
+# Senders that wait on hung gateways hold up to 9 connections.
+MIN_DATABASE_POOL_SIZE = 10
+
 
 class Config(BaseSettings):
     """A field without a default is required: the server does not start without it."""
@@ -15,8 +18,7 @@ class Config(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     database_url: str
-    # Senders that wait on hung gateways hold up to 9 connections.
-    database_pool_size: int = Field(default=16, ge=10)
+    database_pool_size: int = Field(default=16, ge=MIN_DATABASE_POOL_SIZE)
     redis_url: str
     media_directory: Path
     map_directory: Path | None = None

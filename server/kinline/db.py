@@ -7,24 +7,35 @@ A request, a socket event and a task are one transaction each. Services add chan
 import enum
 from collections.abc import Callable
 from datetime import datetime
-from typing import Annotated, Any, ClassVar
+from functools import wraps
+from typing import Annotated, Any, ClassVar, TypeVar, TypeVarTuple
 from uuid import UUID, uuid4
 
 import structlog
 from flask import Flask, Response, current_app, g
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
+from sqlalchemy import (
+    ColumnClause,
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    bindparam,
+    literal_column,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 from kinline.clock import get_current_time
 from kinline.config import Config
-
-AFTER_COMMIT_KEY = "after_commit_callbacks"
-CONNECTION_OPTIONS = (
-    "-c timezone=UTC -c statement_timeout=30s -c idle_in_transaction_session_timeout=60s"
-)
+from kinline.engines import create_autocommit_engine, create_transactional_engine
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
+# This process's clock, which is read each time that the statement runs.
+CURRENT_TIME = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
+
+ArgumentsT = TypeVarTuple("ArgumentsT")
+ResultT = TypeVar("ResultT")
 
 logger = structlog.get_logger()
 
@@ -51,6 +62,11 @@ class Base(DeclarativeBase):
     }
 
 
+def inline_enum(member: enum.StrEnum) -> ColumnClause[str]:
+    """Put `member` in the SQL text: a cached plan uses a partial index only for a constant."""
+    return literal_column(f"'{member.value}'")
+
+
 class Database:
     """One session for each application context.
 
@@ -61,6 +77,11 @@ class Database:
     @property
     def engine(self) -> Engine:
         engine: Engine = current_app.extensions["database_engine"]
+        return engine
+
+    @property
+    def autocommit_engine(self) -> Engine:
+        engine: Engine = current_app.extensions["database_autocommit_engine"]
         return engine
 
     @property
@@ -80,38 +101,46 @@ db = Database()
 
 
 def init_database(app: Flask, config: Config) -> None:
-    engine = create_engine(
-        config.database_url,
-        pool_size=config.database_pool_size,
-        max_overflow=0,
-        pool_timeout=10,
-        # After a PostgreSQL restart, a stale connection must not fail an emergency dial.
-        pool_pre_ping=True,
-        # Parameters include coordinates and hashes, which must not reach the logs.
-        hide_parameters=True,
-        connect_args={
-            "connect_timeout": 5,
-            # These three end the wait for a host that vanished without closing the connection.
-            "keepalives_idle": 10,
-            "keepalives_interval": 5,
-            "tcp_user_timeout": 10_000,
-            "options": CONNECTION_OPTIONS,
-        },
-    )
+    engine = create_transactional_engine(config)
     app.extensions["database_engine"] = engine
+    app.extensions["database_autocommit_engine"] = create_autocommit_engine(config)
     app.extensions["database_sessionmaker"] = sessionmaker(engine, expire_on_commit=False)
     app.teardown_appcontext(_close_session)
     app.after_request(_commit_successful_request)
 
 
+def cache_until_commit(
+    function: Callable[[*ArgumentsT], ResultT],
+) -> Callable[[*ArgumentsT], ResultT]:
+    """Call `function` once per transaction for the same arguments."""
+
+    @wraps(function)
+    def get_cached_result(*arguments: *ArgumentsT) -> ResultT:
+        results: dict[object, ResultT] = g.setdefault("transaction_cache", {})
+        if (function, arguments) not in results:
+            results[function, arguments] = function(*arguments)
+        return results[function, arguments]
+
+    return get_cached_result
+
+
+def run_before_commit(callback: Callable[[], object]) -> None:
+    """Defer `callback` to the end of the transaction."""
+    g.setdefault("before_commit_callbacks", []).append(callback)
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Defer `callback` until the transaction commits. It never runs if the transaction fails."""
-    db.session.info.setdefault(AFTER_COMMIT_KEY, []).append(callback)
+    g.setdefault("after_commit_callbacks", []).append(callback)
 
 
 def commit_transaction() -> None:
-    callbacks = db.session.info.pop(AFTER_COMMIT_KEY, [])
-    db.session.commit()
+    for callback in g.pop("before_commit_callbacks", []):
+        callback()
+    g.pop("transaction_cache", None)
+    callbacks = g.pop("after_commit_callbacks", [])
+    if "database_session" in g:
+        db.session.commit()
     for callback in callbacks:
         try:
             callback()

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 from typing import NamedTuple
 from urllib.parse import unquote
 
@@ -79,6 +80,8 @@ def normalize_call_number(text: str, region_code: str) -> str | None:
         return phonenumbers.normalize_diallable_chars_only(dialed_text) or None
 
 
+# A page of calls repeats a few numbers.
+@lru_cache(maxsize=4096)
 def format_number(e164: str, region_code: str | None, extension: str | None = None) -> str:
     """Return `e164` in national format if it belongs to `region_code`, else international."""
     try:

@@ -29,7 +29,7 @@ from kinline.modules.reminders.service import create_reminder
 from kinline.modules.settings.schemas import SettingsUpdateRequest
 from kinline.modules.settings.service import get_settings, update_settings
 from kinline.modules.telemetry.schemas import TelemetryRequest
-from kinline.modules.telemetry.service import record_telemetry
+from kinline.modules.telemetry.service import record_telemetry_under_lock
 
 # The headless simulator reads the same file, to act as these devices.
 SEEDED_DEVICES = {
@@ -69,7 +69,8 @@ def add_phone(
         .where(Device.id == phone.device_id)
         .values(token_hash=hash_device_token(seeded_device["deviceToken"]))
     )
-    record_telemetry(phone, TelemetryRequest(at=get_current_time(), **seeded_device["readings"]))
+    telemetry = TelemetryRequest(at=get_current_time(), **seeded_device["readings"])
+    record_telemetry_under_lock(seeded_device["deviceToken"], telemetry)
     return access
 
 

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from kinline.modules.geofences.rules import Circle, compute_distance_m
+from kinline.modules.geofences.rules import Fix, GeofenceArea, compute_distance_m
 from kinline.modules.geofences.service import MAX_GEOFENCE_COUNT
 from tests.support.alerting import (
     list_active_alert_kinds,
@@ -119,4 +119,6 @@ def test_geofence_count_is_limited(owner_client, phone):
 
 
 def test_distance_spans_the_antimeridian():
-    assert round(compute_distance_m(Circle(0, 179.999, 0), Circle(0, -179.999, 0))) == 222
+    assert (
+        round(compute_distance_m(Fix(0, 179.999, 0), GeofenceArea("Home", 0, -179.999, 0))) == 222
+    )

@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 from dev.cluster.stores import create_temporary_database
 from kinline.db import Base
 from kinline.migrate import create_alembic_config, upgrade_database
-from kinline.modules.notifications.dispatcher import build_due_condition
-from kinline.modules.notifications.models import Channel, Delivery
+from kinline.modules.notifications.dispatcher import IS_DUE
+from kinline.modules.notifications.models import Delivery
 
 ROWS_PATH = Path(__file__).with_name("rows_at_0001.sql")
 
@@ -55,7 +55,7 @@ def test_unsent_emergency_is_still_due_after_an_upgrade(database_url, engine):
     upgrade_database(database_url)
 
     with Session(engine) as session:
-        delivery = session.scalars(select(Delivery).where(build_due_condition(Channel.SMS))).one()
+        delivery = session.scalars(select(Delivery).where(IS_DUE)).one()
         assert (delivery.is_urgent, delivery.account.phone_number) == (True, "+12025550111")
 
 

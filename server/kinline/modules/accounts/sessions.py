@@ -1,5 +1,6 @@
 """Revocable sign-ins, the JWTs that name them and the socket rooms that belong to them."""
 
+from collections.abc import Iterable
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,14 +9,15 @@ from sqlalchemy import ColumnElement, Select, bindparam, delete, select
 
 from kinline.clock import get_current_time
 from kinline.context import get_config
-from kinline.db import db
+from kinline.db import CURRENT_TIME, db
 from kinline.errors import UnauthenticatedError
 from kinline.modules.accounts.models import Account, AuthSession
 from kinline.realtime import ServerEvent, disconnect_room, publish_event
 
 SESSION_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"
-IS_LIVE_SESSION = AuthSession.expires_at > bindparam("now", callable_=get_current_time)
+IS_LIVE_SESSION = AuthSession.expires_at > CURRENT_TIME
+SELECT_AUTH_SESSION = select(AuthSession).where(AuthSession.id == bindparam("id"))
 
 
 def create_auth_session(account: Account) -> AuthSession:
@@ -43,7 +45,7 @@ def authenticate_account(token: str) -> AuthSession:
         claims = jwt.decode(token, _load_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("bearer token is missing, malformed or expired") from error
-    auth_session = db.session.get(AuthSession, UUID(claims["sid"]))
+    auth_session = db.session.scalar(SELECT_AUTH_SESSION, {"id": UUID(claims["sid"])})
     if auth_session is None:
         raise UnauthenticatedError("bearer token names a revoked session")
     return auth_session
@@ -62,7 +64,11 @@ def get_session_room(auth_session_id: UUID) -> str:
 
 
 def publish_to_session(auth_session_id: UUID, event: ServerEvent) -> None:
-    publish_event([get_session_room(auth_session_id)], event)
+    publish_to_sessions([auth_session_id], event)
+
+
+def publish_to_sessions(auth_session_ids: Iterable[UUID], event: ServerEvent) -> None:
+    publish_event(map(get_session_room, auth_session_ids), event)
 
 
 def publish_to_accounts(account_ids: list[UUID] | Select[UUID | None], event: ServerEvent) -> None:
@@ -70,7 +76,7 @@ def publish_to_accounts(account_ids: list[UUID] | Select[UUID | None], event: Se
     auth_session_ids = db.session.scalars(
         select(AuthSession.id).where(AuthSession.account_id.in_(account_ids), IS_LIVE_SESSION)
     )
-    publish_event(map(get_session_room, auth_session_ids), event)
+    publish_to_sessions(auth_session_ids, event)
 
 
 def _load_signing_key() -> jwt.Key:

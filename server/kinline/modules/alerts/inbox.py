@@ -11,7 +11,7 @@ from kinline.errors import InvalidInputError, NotFoundError
 from kinline.modules.accounts.models import Account
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
 from kinline.modules.alerts.schemas import AlertListResponse, AlertsQuery
-from kinline.modules.alerts.service import publish_alert, serialize_alert
+from kinline.modules.alerts.service import publish_alert, resolve_alert, serialize_alert
 from kinline.modules.phones.authorization import NOT_FOUND_MESSAGE, authorize_phone
 from kinline.modules.phones.models import CAREGIVER_ROLES, IS_ACTIVE_CAREGIVER, Membership
 from kinline.modules.phones.service import lock_account_phones
@@ -91,8 +91,7 @@ def resolve_emergency_alert(account: Account, alert: Alert) -> None:
         raise InvalidInputError(f"an alert of kind={alert.kind} resolves when its cause ends")
     mark_alert_read(account, alert)
     if alert.resolved_at is None:
-        alert.resolved_at = get_current_time()
-        publish_alert(alert)
+        resolve_alert(alert)
 
 
 def _select_caregiver_memberships(account: Account) -> Select[Membership]:

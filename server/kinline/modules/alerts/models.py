@@ -2,11 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, Uuid, text
+from sqlalchemy import Exists, Index, Uuid, exists, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from kinline.db import Base, CreationTime, UuidPrimaryKey
+from kinline.db import Base, CreationTime, UuidPrimaryKey, inline_enum
 from kinline.modules.accounts.models import Account, OptionalAccountForeignKey
 from kinline.modules.phones.models import ManagedPhone, PhoneForeignKey
 
@@ -54,3 +54,10 @@ class Alert(Base):
 
 
 IS_UNRESOLVED = Alert.resolved_at.is_(None)
+
+
+def build_unresolved_alert_condition(kind: AlertKind) -> Exists:
+    """True for a `ManagedPhone` that has an unresolved alert of `kind`."""
+    return exists().where(
+        Alert.phone_id == ManagedPhone.id, Alert.kind == inline_enum(kind), IS_UNRESOLVED
+    )

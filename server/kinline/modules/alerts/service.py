@@ -1,18 +1,23 @@
 """Raises and resolves alerts. Callers hold the phone's row lock."""
 
 from collections.abc import Container, Mapping, Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
 from kinline.clock import get_current_time
-from kinline.db import db
+from kinline.db import db, run_after_commit
 from kinline.modules.accounts.models import Account
 from kinline.modules.alerts.messages import build_notification_content
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
 from kinline.modules.alerts.schemas import AlertEvent, AlertResponse
-from kinline.modules.notifications.service import build_deliveries, queue_deliveries
-from kinline.modules.phones.events import publish_batch_to_caregivers
+from kinline.modules.notifications.service import (
+    build_deliveries,
+    queue_deliveries,
+    start_urgent_senders,
+)
+from kinline.modules.phones.events import publish_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import load_caregivers_by_phone
 
@@ -21,9 +26,13 @@ SELECT_UNRESOLVED_ALERT = select(Alert).where(
 )
 
 
-def raise_alert(alert: Alert, recipients: list[Account]) -> None:
-    """Write `alert` and its deliveries in the current transaction."""
-    _notify_recipients([alert], {alert.phone.id: recipients})
+def raise_emergency_alert(
+    phone: ManagedPhone, dialed_at: datetime, recipients: list[Account]
+) -> None:
+    """Write the alert and its deliveries in the current transaction."""
+    alert = Alert(phone=phone, kind=AlertKind.EMERGENCY, occurred_at=dialed_at)
+    run_after_commit(start_urgent_senders)
+    _notify_recipients([alert], {phone.id: recipients})
 
 
 def notify_caregivers(alerts: Sequence[Alert], sms_phone_ids: Container[UUID] = ()) -> None:
@@ -37,12 +46,16 @@ def notify_caregivers(alerts: Sequence[Alert], sms_phone_ids: Container[UUID] = 
 
 def resolve_alert_kind(phone: ManagedPhone, kind: AlertKind) -> None:
     if alert := db.session.scalar(SELECT_UNRESOLVED_ALERT, {"phone_id": phone.id, "kind": kind}):
-        alert.resolved_at = get_current_time()
-        publish_alert(alert)
+        resolve_alert(alert)
+
+
+def resolve_alert(alert: Alert) -> None:
+    alert.resolved_at = get_current_time()
+    publish_alert(alert)
 
 
 def publish_alert(alert: Alert) -> None:
-    _publish_alerts([alert])
+    publish_to_caregivers(alert.phone_id, AlertEvent.from_row(serialize_alert(alert)))
 
 
 def serialize_alert(alert: Alert) -> AlertResponse:
@@ -62,11 +75,5 @@ def _notify_recipients(
         for account in recipients_by_phone[alert.phone_id]:
             content = build_notification_content(alert, account.language)
             deliveries += build_deliveries(account, content, allow_sms=allow_sms)
+        publish_alert(alert)
     queue_deliveries(deliveries)
-    _publish_alerts(alerts)
-
-
-def _publish_alerts(alerts: Sequence[Alert]) -> None:
-    publish_batch_to_caregivers(
-        [(alert.phone_id, AlertEvent.from_row(serialize_alert(alert))) for alert in alerts]
-    )

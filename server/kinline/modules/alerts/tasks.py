@@ -8,6 +8,7 @@ from kinline.db import db
 from kinline.jobs import schedule_task
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
 from kinline.modules.alerts.service import notify_caregivers
+from kinline.modules.notifications.service import start_urgent_senders
 from kinline.modules.phones.service import lock_phones_in_batches
 
 ESCALATION_DELAY = timedelta(minutes=5)
@@ -32,3 +33,5 @@ def escalate_emergency_alerts() -> None:
         for alert in alerts:
             alert.escalated_at = now
         notify_caregivers(alerts)
+    if due_phone_ids:
+        start_urgent_senders()

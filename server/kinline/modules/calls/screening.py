@@ -1,12 +1,9 @@
 """Loads the facts about a call and applies the rules to them."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, exists, func, select
-
-from kinline.clock import MAX_CLOCK_SKEW
-from kinline.db import db
-from kinline.modules.calls.models import IS_NOT_REJECTED, CallOutcome, CallRecord
+from kinline.modules.calls.models import CallRecord
+from kinline.modules.calls.recent import load_recent_calls
 from kinline.modules.calls.rules import CallDecision, CallFacts, EmergencyPolicy, screen_call
 from kinline.modules.contacts.models import Contact
 from kinline.modules.emergency.service import get_emergency_config
@@ -18,22 +15,6 @@ from kinline.modules.settings.models import PhoneSettings
 from kinline.modules.settings.schemas import SettingsValues
 from kinline.modules.settings.service import get_settings
 from kinline.phone_numbers import is_emergency_number
-
-# Lets a dispatcher call back. Android suspends its own call blocking for the same period.
-EMERGENCY_CALLBACK_WINDOW = timedelta(hours=2)
-EMERGENCY_REPEAT_WINDOW = timedelta(hours=1)
-IS_EMERGENCY_DIAL = CallRecord.outcome == CallOutcome.EMERGENCY
-
-
-def build_callback_condition(instant: datetime) -> ColumnElement[bool]:
-    """True for an emergency dial whose call-back window is open at `instant`."""
-    return and_(
-        IS_EMERGENCY_DIAL,
-        CallRecord.put_through,
-        CallRecord.started_at > instant - EMERGENCY_CALLBACK_WINDOW,
-        # The device may have set its clock back since the dial.
-        CallRecord.started_at <= instant + MAX_CLOCK_SKEW,
-    )
 
 
 def decide_call(phone: ManagedPhone, call: CallRecord, contact: Contact | None) -> CallDecision:
@@ -49,6 +30,7 @@ def _load_call_facts(
     listed_number = find_listed_number(phone, call.number)
     list_type = listed_number.list_type if listed_number else None
     suspended_until = settings.screening_suspended_until
+    recent_calls = load_recent_calls(call, timedelta(minutes=settings.repeat_window_min))
     return CallFacts(
         direction=call.direction,
         local_time=phone.to_local_time(call.started_at).time(),
@@ -59,11 +41,9 @@ def _load_call_facts(
         is_allowlisted=list_type == ListType.ALLOWLIST,
         is_screening_exempt=contact is not None and contact.screening_exempt,
         is_screening_suspended=suspended_until is not None and call.started_at < suspended_until,
-        is_callback_window_open=_is_callback_window_open(call),
-        recent_call_count=_count_repeats(call, timedelta(minutes=settings.repeat_window_min)),
-        recent_emergency_dial_count=_count_calls_before(
-            call, EMERGENCY_REPEAT_WINDOW, IS_EMERGENCY_DIAL
-        ),
+        is_callback_window_open=recent_calls.is_callback_window_open,
+        recent_call_count=recent_calls.repeat_count,
+        recent_emergency_dial_count=recent_calls.emergency_dial_count,
     )
 
 
@@ -75,31 +55,3 @@ def _load_emergency_policy(phone: ManagedPhone) -> EmergencyPolicy:
         subscription_active=config.subscription_active,
         has_caregiver_number=any(account.phone_number for account in list_caregivers(phone.id)),
     )
-
-
-def _is_callback_window_open(call: CallRecord) -> bool:
-    has_dial = exists().where(
-        CallRecord.phone_id == call.phone_id, build_callback_condition(call.started_at)
-    )
-    return bool(db.session.scalar(select(has_dial)))
-
-
-def _count_repeats(call: CallRecord, window: timedelta) -> int:
-    # Two withheld calls are not known to come from the same caller.
-    if call.number is None:
-        return 0
-    is_repeat = and_(
-        CallRecord.number == call.number, CallRecord.direction == call.direction, IS_NOT_REJECTED
-    )
-    return _count_calls_before(call, window, is_repeat)
-
-
-def _count_calls_before(call: CallRecord, window: timedelta, condition: ColumnElement[bool]) -> int:
-    window_start: datetime = call.started_at - window
-    statement = select(func.count()).where(
-        CallRecord.phone_id == call.phone_id,
-        CallRecord.started_at > window_start,
-        CallRecord.started_at <= call.started_at,
-        condition,
-    )
-    return db.session.execute(statement).scalar_one()

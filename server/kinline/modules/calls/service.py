@@ -1,5 +1,6 @@
 """Records the calls that a device reports."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID
 
@@ -7,10 +8,9 @@ from blinker import Signal
 
 from kinline.clock import get_current_time
 from kinline.db import db
-from kinline.modules.alerts.models import Alert, AlertKind
-from kinline.modules.alerts.service import raise_alert
+from kinline.modules.alerts.service import raise_emergency_alert
 from kinline.modules.calls.history import serialize_call
-from kinline.modules.calls.inactivity import resolve_no_calls_alert
+from kinline.modules.calls.inactivity import resolve_ended_inactivity
 from kinline.modules.calls.models import (
     REJECTED_OUTCOMES,
     CallAction,
@@ -27,7 +27,7 @@ from kinline.modules.calls.schemas import (
     CallStartRequest,
 )
 from kinline.modules.calls.screening import decide_call
-from kinline.modules.contacts.service import find_contact_by_number
+from kinline.modules.contacts.service import find_contact_by_number, find_contacts_by_number
 from kinline.modules.emergency.service import list_emergency_recipients
 from kinline.modules.phones.events import publish_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
@@ -68,7 +68,7 @@ def report_call(phone: ManagedPhone, call_id: UUID, body: CallReportRequest) -> 
         if call.outcome in REJECTED_OUTCOMES and body.screening_reason:
             call.screening_reason = body.screening_reason
         _raise_alert_if_emergency(phone, call)
-    save_call(phone, call)
+    save_calls([(phone, call)])
 
 
 def save_decided_call(phone: ManagedPhone, call: CallRecord, decision: CallDecision) -> None:
@@ -76,16 +76,21 @@ def save_decided_call(phone: ManagedPhone, call: CallRecord, decision: CallDecis
     call.screening_reason = decision.screening_reason
     call.outcome = decision.outcome
     _raise_alert_if_emergency(phone, call)
-    save_call(phone, call)
+    save_calls([(phone, call)])
 
 
-def save_call(phone: ManagedPhone, call: CallRecord) -> None:
-    contact = find_contact_by_number(phone, call.number)
-    call.contact_id = contact.id if contact else None
-    db.session.add(call)
+def save_calls(phone_calls: Sequence[tuple[ManagedPhone, CallRecord]]) -> None:
+    phone_ids = [phone.id for phone, _ in phone_calls]
+    contacts = find_contacts_by_number(phone_ids, [call.number for _, call in phone_calls])
+    for phone, call in phone_calls:
+        contact = contacts.get((phone.id, call.number))
+        call.contact_id = contact.id if contact else None
+        db.session.add(call)
     db.session.flush()
-    resolve_no_calls_alert(phone)
-    publish_to_caregivers(phone.id, CallEvent.from_row(serialize_call(phone, call, contact)))
+    resolve_ended_inactivity(phone_ids)
+    for phone, call in phone_calls:
+        response = serialize_call(phone, call, contacts.get((phone.id, call.number)))
+        publish_to_caregivers(phone.id, CallEvent.from_row(response))
 
 
 def _build_call(phone: ManagedPhone, call_id: UUID, details: CallDetails) -> CallRecord:
@@ -121,6 +126,5 @@ def _raise_alert_if_emergency(phone: ManagedPhone, call: CallRecord) -> None:
     if call.outcome != CallOutcome.EMERGENCY:
         return
     call.screening_reason = ScreeningReason.EMERGENCY_NUMBER
-    occurred_at = min(call.started_at, get_current_time())
-    alert = Alert(phone=phone, kind=AlertKind.EMERGENCY, occurred_at=occurred_at)
-    raise_alert(alert, list_emergency_recipients(phone))
+    dialed_at = min(call.started_at, get_current_time())
+    raise_emergency_alert(phone, dialed_at, list_emergency_recipients(phone))

@@ -1,11 +1,21 @@
 """Queues commands for a phone. Callers hold the phone's row lock."""
 
-from sqlalchemy import select
+from uuid import uuid4
 
-from kinline.db import db
+from sqlalchemy import bindparam, select
+
+from kinline.clock import get_current_time
+from kinline.db import cache_until_commit, db
 from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import record_audit_event
-from kinline.modules.commands.models import SYNC_KINDS, Command, CommandKind, SyncState, SyncStatus
+from kinline.modules.commands.models import (
+    SYNC_KINDS,
+    Command,
+    CommandKind,
+    CommandStatus,
+    SyncState,
+    SyncStatus,
+)
 from kinline.modules.commands.schemas import (
     CommandEvent,
     CommandListResponse,
@@ -21,10 +31,15 @@ AUDIT_ACTION_BY_KIND = {
     CommandKind.LOCATE: AuditAction.LOCATION_REQUESTED,
     CommandKind.PLAY_SOUND: AuditAction.SOUND_REQUESTED,
 }
+SELECT_SYNC_STATES = select(SyncState).where(SyncState.phone_id == bindparam("phone_id"))
+
+
+def create_sync_states(phone: ManagedPhone) -> None:
+    db.session.add_all(SyncState(phone_id=phone.id, kind=kind) for kind in SYNC_KINDS)
 
 
 def get_sync_state(phone: ManagedPhone, kind: CommandKind) -> SyncState:
-    return db.session.get_one(SyncState, (phone.id, kind))
+    return _load_sync_states(phone)[kind]
 
 
 def queue_sync_command(phone: ManagedPhone, kind: CommandKind) -> int:
@@ -38,7 +53,7 @@ def queue_sync_command(phone: ManagedPhone, kind: CommandKind) -> int:
 def queue_full_sync(phone: ManagedPhone) -> None:
     """Mark every edit as pending and queue each kind of sync, for a device that holds nothing."""
     for kind in SYNC_KINDS:
-        db.session.merge(SyncState(phone_id=phone.id, kind=kind, applied_version=0))
+        get_sync_state(phone, kind).applied_version = 0
         queue_sync_command(phone, kind)
 
 
@@ -64,10 +79,22 @@ def list_commands(phone: ManagedPhone, query: CommandsQuery) -> CommandListRespo
     )
 
 
+@cache_until_commit
+def _load_sync_states(phone: ManagedPhone) -> dict[CommandKind, SyncState]:
+    sync_states = db.session.scalars(SELECT_SYNC_STATES, {"phone_id": phone.id})
+    return {sync_state.kind: sync_state for sync_state in sync_states}
+
+
 def _queue_command(phone: ManagedPhone, kind: CommandKind, sync_version: int | None) -> Command:
-    command = Command(phone_id=phone.id, kind=kind, sync_version=sync_version)
+    command = Command(
+        id=uuid4(),
+        phone_id=phone.id,
+        kind=kind,
+        status=CommandStatus.QUEUED,
+        sync_version=sync_version,
+        created_at=get_current_time(),
+    )
     db.session.add(command)
-    db.session.flush()
     event = CommandEvent.from_row(command)
     publish_to_caregivers(phone.id, event)
     publish_to_device(phone.device_id, event)

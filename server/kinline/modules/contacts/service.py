@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from blinker import Signal
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinline.clock import get_current_time
 from kinline.db import db
@@ -28,6 +28,13 @@ from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import check_row_limit, find_created_row, get_phone_row
 from kinline.phone_numbers import format_number, parse_number
 
+SELECT_CONTACTS = (
+    select(Contact).where(Contact.phone_id == bindparam("phone_id")).order_by(Contact.position)
+)
+SELECT_CONTACTS_BY_NUMBER = select(Contact).where(
+    Contact.phone_id.in_(bindparam("phone_ids")), Contact.number.in_(bindparam("numbers"))
+)
+
 video_access_revoked = Signal("Sent with a Contact that may no longer make video calls.")
 
 
@@ -41,14 +48,20 @@ def list_contacts(phone: ManagedPhone) -> ContactListResponse:
 
 
 def load_contacts(phone: ManagedPhone) -> list[Contact]:
-    statement = select(Contact).where(Contact.phone_id == phone.id).order_by(Contact.position)
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(SELECT_CONTACTS, {"phone_id": phone.id}))
 
 
 def find_contact_by_number(phone: ManagedPhone, number: str | None) -> Contact | None:
-    return db.session.scalar(
-        select(Contact).where(Contact.phone_id == phone.id, Contact.number == number)
-    )
+    return find_contacts_by_number([phone.id], [number]).get((phone.id, number))
+
+
+def find_contacts_by_number(
+    phone_ids: list[UUID], numbers: list[str | None]
+) -> dict[tuple[UUID, str | None], Contact]:
+    """The result's keys are (phone id, number)."""
+    parameters = {"phone_ids": phone_ids, "numbers": numbers}
+    contacts = db.session.scalars(SELECT_CONTACTS_BY_NUMBER, parameters)
+    return {(contact.phone_id, contact.number): contact for contact in contacts}
 
 
 def create_contact(access: PhoneAccess, body: ContactCreateRequest) -> Contact:

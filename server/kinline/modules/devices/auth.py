@@ -5,10 +5,10 @@ from uuid import UUID
 
 from apiflask import HTTPTokenAuth
 from flask import request
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 
 from kinline.clock import get_current_time
-from kinline.db import db
+from kinline.db import CURRENT_TIME, db
 from kinline.errors import ErrorCode, ForbiddenError, UnauthenticatedError
 from kinline.modules.accounts.models import AuthSession
 from kinline.modules.accounts.sessions import authenticate_account
@@ -17,15 +17,19 @@ from kinline.modules.alerts.service import resolve_alert_kind
 from kinline.modules.devices.models import Device
 from kinline.modules.devices.service import hash_device_token
 from kinline.modules.phones.events import publish_phone_change
-from kinline.modules.phones.models import ManagedPhone
+from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
 
-# Every device request runs these, and building a statement costs as much as running it.
 SELECT_DEVICE_ID = select(Device.id).where(Device.token_hash == bindparam("token_hash"))
-LOCK_DEVICE_PHONE = (
-    select(ManagedPhone)
-    .where(ManagedPhone.device_id == SELECT_DEVICE_ID.scalar_subquery())
-    .with_for_update(key_share=True)
+IS_DEVICE_PHONE = ManagedPhone.device_id == SELECT_DEVICE_ID.scalar_subquery()
+MARK_ONLINE_PHONE_SEEN = (
+    update(ManagedPhone)
+    .where(IS_DEVICE_PHONE, ManagedPhone.last_seen_at >= CURRENT_TIME - ONLINE_TIMEOUT)
+    .values(last_seen_at=CURRENT_TIME)
 )
+LOCK_ONLINE_PHONE = select(ManagedPhone).from_statement(
+    MARK_ONLINE_PHONE_SEEN.returning(ManagedPhone)
+)
+LOCK_DEVICE_PHONE = select(ManagedPhone).where(IS_DEVICE_PHONE).with_for_update(key_share=True)
 
 
 @dataclass(frozen=True)
@@ -42,15 +46,14 @@ Principal = AuthSession | DeviceIdentity
 def authenticate_device(token: str) -> DeviceIdentity:
     """Identify the device. For a paired one, also lock the phone and set `last_seen_at`."""
     parameters = {"token_hash": hash_device_token(token)}
-    phone = db.session.scalar(LOCK_DEVICE_PHONE, parameters)
-    if phone is None:
-        device_id = db.session.scalar(SELECT_DEVICE_ID, parameters)
-        if device_id is None:
-            raise UnauthenticatedError("device token is missing, unknown or revoked")
+    if phone := db.session.scalar(LOCK_ONLINE_PHONE, parameters):
+        return DeviceIdentity(phone.device_id, phone)
+    if phone := db.session.scalar(LOCK_DEVICE_PHONE, parameters):
+        mark_phone_seen(phone)
+        return DeviceIdentity(phone.device_id, phone)
+    if device_id := db.session.scalar(SELECT_DEVICE_ID, parameters):
         return DeviceIdentity(device_id, None)
-
-    mark_phone_seen(phone)
-    return DeviceIdentity(phone.device_id, phone)
+    raise UnauthenticatedError("device token is missing, unknown or revoked")
 
 
 def mark_phone_seen(phone: ManagedPhone) -> None:
@@ -85,7 +88,10 @@ def get_current_device() -> DeviceIdentity:
 
 
 def get_device_phone() -> ManagedPhone:
-    phone = get_current_device().phone
-    if phone is None:
+    return require_phone(get_current_device())
+
+
+def require_phone(identity: DeviceIdentity) -> ManagedPhone:
+    if identity.phone is None:
         raise ForbiddenError("device is not paired", code=ErrorCode.DEVICE_NOT_PAIRED)
-    return phone
+    return identity.phone

@@ -1,6 +1,8 @@
 from uuid import UUID
 
-from kinline.db import db
+from sqlalchemy import bindparam, select
+
+from kinline.db import cache_until_commit, db
 from kinline.errors import ErrorCode, InvalidInputError, check_version
 from kinline.modules.accounts.models import Account
 from kinline.modules.audit.models import AuditAction
@@ -19,13 +21,16 @@ from kinline.modules.phones.authorization import PhoneAccess
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import list_caregivers
 
+SELECT_CONFIG = select(EmergencyConfig).where(EmergencyConfig.phone_id == bindparam("phone_id"))
+
 
 def create_default_emergency_config(phone: ManagedPhone, owner: Account) -> None:
     db.session.add(EmergencyConfig(phone_id=phone.id, notify_account_ids=[owner.id]))
 
 
+@cache_until_commit
 def get_emergency_config(phone: ManagedPhone) -> EmergencyConfig:
-    return db.session.get_one(EmergencyConfig, phone.id)
+    return db.session.scalars(SELECT_CONFIG, {"phone_id": phone.id}).one()
 
 
 def update_emergency_config(access: PhoneAccess, body: EmergencyUpdateRequest) -> None:

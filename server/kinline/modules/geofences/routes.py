@@ -10,7 +10,6 @@ from kinline.modules.geofences.schemas import (
     GeofenceResponse,
     GeofenceUpdateRequest,
 )
-from kinline.modules.geofences.tracking import load_geofences
 from kinline.modules.phones.authorization import PhoneAccess, require_role
 from kinline.modules.phones.models import CAREGIVER_ROLES
 
@@ -23,7 +22,9 @@ blueprint = APIBlueprint("geofences", __name__)
 @blueprint.output(GeofenceListResponse)
 def list_geofences(access: PhoneAccess) -> GeofenceListResponse:
     return GeofenceListResponse(
-        items=[GeofenceResponse.from_row(geofence) for geofence in load_geofences(access.phone)]
+        items=[
+            GeofenceResponse.from_row(geofence) for geofence in service.list_geofences(access.phone)
+        ]
     )
 
 

@@ -1,21 +1,30 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from kinline.db import db
 from kinline.errors import check_version
 from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import apply_changes, record_audit_event
 from kinline.modules.geofences.models import Geofence
+from kinline.modules.geofences.rules import build_fix, evaluate_geofences
 from kinline.modules.geofences.schemas import (
     GeofenceCreateRequest,
     GeofenceUpdateRequest,
     GeofenceValues,
 )
-from kinline.modules.geofences.tracking import load_geofences, update_geofence_state
+from kinline.modules.geofences.tracking import load_areas_by_phone, update_geofence_alert
 from kinline.modules.phones.authorization import PhoneAccess
 from kinline.modules.phones.events import ChangedResource, ChangeEvent, publish_to_caregivers
+from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import check_row_limit, find_created_row, get_phone_row
 
 MAX_GEOFENCE_COUNT = 20
+
+
+def list_geofences(phone: ManagedPhone) -> list[Geofence]:
+    statement = select(Geofence).where(Geofence.phone_id == phone.id).order_by(Geofence.created_at)
+    return list(db.session.scalars(statement))
 
 
 def create_geofence(access: PhoneAccess, body: GeofenceCreateRequest) -> Geofence:
@@ -49,7 +58,11 @@ def _complete_edit(access: PhoneAccess, action: AuditAction, geofence: Geofence)
     phone = access.phone
     # The audit event omits the changed values, so that it keeps no coordinates.
     record_audit_event(access, action, geofence.name)
-    update_geofence_state(phone, load_geofences(phone))
+    previous_state = phone.geofence_state
+    fix = build_fix(phone.lat, phone.lng, phone.accuracy_m)
+    areas = load_areas_by_phone([phone.id])[phone.id]
+    phone.geofence_state = evaluate_geofences(fix, areas, previous_state)
+    update_geofence_alert(phone, previous_state, has_moved=False)
     publish_to_caregivers(
         phone.id, ChangeEvent(phone_id=phone.id, resource=ChangedResource.GEOFENCES)
     )

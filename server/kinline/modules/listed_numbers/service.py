@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinline.db import db
 from kinline.modules.audit.models import AuditAction
@@ -24,11 +24,16 @@ AUDIT_ACTION_BY_LIST_TYPE = {
     ListType.ALLOWLIST: AuditAction.NUMBER_ALLOWED,
     ListType.BLOCKLIST: AuditAction.NUMBER_BLOCKED,
 }
+SELECT_LISTED_NUMBERS = (
+    select(ListedNumber)
+    .where(ListedNumber.phone_id == bindparam("phone_id"))
+    .order_by(ListedNumber.created_at.desc())
+)
+SELECT_BY_NUMBER = SELECT_LISTED_NUMBERS.where(ListedNumber.number == bindparam("number"))
 
 
 def load_listed_numbers(phone: ManagedPhone) -> list[ListedNumber]:
-    statement = select(ListedNumber).where(ListedNumber.phone_id == phone.id)
-    return list(db.session.scalars(statement.order_by(ListedNumber.created_at.desc())))
+    return list(db.session.scalars(SELECT_LISTED_NUMBERS, {"phone_id": phone.id}))
 
 
 def list_listed_numbers(phone: ManagedPhone) -> list[ListedNumberResponse]:
@@ -37,9 +42,7 @@ def list_listed_numbers(phone: ManagedPhone) -> list[ListedNumberResponse]:
 
 
 def find_listed_number(phone: ManagedPhone, number: str | None) -> ListedNumber | None:
-    return db.session.scalar(
-        select(ListedNumber).where(ListedNumber.phone_id == phone.id, ListedNumber.number == number)
-    )
+    return db.session.scalar(SELECT_BY_NUMBER, {"phone_id": phone.id, "number": number})
 
 
 def save_listed_number(access: PhoneAccess, body: ListedNumberRequest) -> ListedNumberResponse:

@@ -4,26 +4,28 @@ from collections.abc import Iterator, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import ColumnElement, and_, select
 
 from kinline.clock import get_current_time
 from kinline.db import db
-from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
+from kinline.modules.alerts.models import Alert, AlertKind, build_unresolved_alert_condition
 from kinline.modules.alerts.service import notify_caregivers, resolve_alert_kind
-from kinline.modules.calls.inactivity import NO_CALLS_PERIOD, build_recent_call_condition
+from kinline.modules.calls.inactivity import HAS_RECENT_CALL, NO_CALLS_CUTOFF
 from kinline.modules.monitoring.uptime import detect_recent_outage
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import lock_phones_in_batches
 from kinline.modules.settings.models import PhoneSettings
 
 OFFLINE_ALERT_TIMEOUT = timedelta(minutes=60)
+# True for a phone that has been paired for `no_calls_days` and had no call in that period.
+IS_INACTIVE = and_(ManagedPhone.paired_at <= NO_CALLS_CUTOFF, ~HAS_RECENT_CALL)
 
 
 def raise_low_battery_alerts(phone_id: UUID | None = None) -> None:
     """An unresolved alert is the disarmed state; telemetry resolves it to re-arm."""
     conditions = [
         ManagedPhone.battery_pct <= PhoneSettings.low_battery_pct,
-        ~_build_alert_condition(AlertKind.LOW_BATTERY),
+        ~build_unresolved_alert_condition(AlertKind.LOW_BATTERY),
     ]
     if phone_id:
         conditions.append(ManagedPhone.id == phone_id)
@@ -46,7 +48,7 @@ def raise_offline_alerts() -> None:
         return
     for batch in _lock_matching_phones(
         ManagedPhone.last_seen_at < get_current_time() - OFFLINE_ALERT_TIMEOUT,
-        ~_build_alert_condition(AlertKind.OFFLINE),
+        ~build_unresolved_alert_condition(AlertKind.OFFLINE),
     ):
         alerts = [
             Alert(phone=phone, kind=AlertKind.OFFLINE, occurred_at=phone.last_seen_at)
@@ -61,7 +63,7 @@ def raise_no_calls_alerts() -> None:
         return
     now = get_current_time()
     for batch in _lock_matching_phones(
-        _build_inactivity_condition(), ~_build_alert_condition(AlertKind.NO_CALLS)
+        IS_INACTIVE, ~build_unresolved_alert_condition(AlertKind.NO_CALLS)
     ):
         alerts = [
             Alert(
@@ -78,23 +80,10 @@ def raise_no_calls_alerts() -> None:
 def resolve_no_calls_alerts() -> None:
     """A call resolves its phone's alert at once; this covers a raised `no_calls_days`."""
     for batch in _lock_matching_phones(
-        _build_alert_condition(AlertKind.NO_CALLS), ~_build_inactivity_condition()
+        build_unresolved_alert_condition(AlertKind.NO_CALLS), ~IS_INACTIVE
     ):
         for phone, _ in batch:
             resolve_alert_kind(phone, AlertKind.NO_CALLS)
-
-
-def _build_inactivity_condition() -> ColumnElement[bool]:
-    """True for a phone that has been paired for `no_calls_days` and had no call in that period."""
-    return and_(
-        ManagedPhone.paired_at <= get_current_time() - NO_CALLS_PERIOD,
-        ~build_recent_call_condition(),
-    )
-
-
-def _build_alert_condition(kind: AlertKind) -> ColumnElement[bool]:
-    """True for a phone that has an unresolved alert of `kind`."""
-    return exists().where(Alert.phone_id == ManagedPhone.id, Alert.kind == kind, IS_UNRESOLVED)
 
 
 def _lock_matching_phones(

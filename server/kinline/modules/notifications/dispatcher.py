@@ -9,11 +9,11 @@ from threading import BoundedSemaphore
 from uuid import UUID
 
 import structlog
-from sqlalchemy import ColumnElement, and_, bindparam, exists, select
+from sqlalchemy import and_, bindparam, exists, or_, select
 
 from kinline.clock import get_current_time
 from kinline.context import get_gateways
-from kinline.db import commit_transaction, db
+from kinline.db import CURRENT_TIME, commit_transaction, db, inline_enum
 from kinline.emails import render_email
 from kinline.gateways.push import PushAlert, PushTarget
 from kinline.gateways.sms import SmsMessage
@@ -33,17 +33,28 @@ SELECT_PUSH_TOKENS = (
     .join(AuthSession)
     .where(AuthSession.account_id == bindparam("account_id"), IS_LIVE_SESSION)
 )
+IS_DUE = and_(
+    Delivery.status == inline_enum(DeliveryStatus.PENDING), Delivery.next_attempt_at <= CURRENT_TIME
+)
+IS_RECIPIENT_AUTHORIZED = or_(
+    Delivery.phone_id.is_(None),
+    exists().where(
+        Membership.phone_id == Delivery.phone_id,
+        Membership.account_id == Delivery.account_id,
+        IS_ACTIVE_CAREGIVER,
+    ),
+)
+LOCK_NEXT_DELIVERY = (
+    select(Delivery, IS_RECIPIENT_AUTHORIZED)
+    .where(Delivery.channel == bindparam("channel"), IS_DUE)
+    .order_by(Delivery.is_urgent.desc(), Delivery.next_attempt_at)
+    .limit(1)
+    .with_for_update(of=Delivery, skip_locked=True)
+)
+LOCK_NEXT_URGENT_DELIVERY = LOCK_NEXT_DELIVERY.where(Delivery.is_urgent)
 
 logger = structlog.get_logger()
 _sender_slots = {channel: BoundedSemaphore(MAX_SENDERS_PER_CHANNEL) for channel in Channel}
-
-
-def build_due_condition(channel: Channel) -> ColumnElement[bool]:
-    return and_(
-        Delivery.channel == channel,
-        Delivery.status == DeliveryStatus.PENDING,
-        Delivery.next_attempt_at <= get_current_time(),
-    )
 
 
 def send_due_deliveries(channel: Channel, *, urgent_only: bool = False) -> None:
@@ -52,9 +63,14 @@ def send_due_deliveries(channel: Channel, *, urgent_only: bool = False) -> None:
     # An urgent sender waits instead: those senders may be exiting, and the worker may be down.
     if not _sender_slots[channel].acquire(blocking=urgent_only):
         return
+    statement = LOCK_NEXT_URGENT_DELIVERY if urgent_only else LOCK_NEXT_DELIVERY
     try:
-        while delivery := _lock_next_delivery(channel, urgent_only=urgent_only):
-            _attempt_delivery(delivery)
+        while row := db.session.execute(statement, {"channel": channel}).first():
+            delivery, is_recipient_authorized = row
+            if is_recipient_authorized:
+                _attempt_delivery(delivery)
+            else:
+                delivery.status = DeliveryStatus.CANCELLED
             commit_transaction()
     finally:
         _sender_slots[channel].release()
@@ -71,38 +87,13 @@ def list_push_targets(account_id: UUID) -> list[PushTarget]:
     return [PushTarget.from_row(push_token) for push_token in push_tokens]
 
 
-def _lock_next_delivery(channel: Channel, *, urgent_only: bool) -> Delivery | None:
-    statement = (
-        select(Delivery)
-        .where(build_due_condition(channel))
-        .order_by(Delivery.is_urgent.desc(), Delivery.next_attempt_at)
-        .limit(1)
-        .with_for_update(of=Delivery, skip_locked=True)
-    )
-    return db.session.scalar(statement.where(Delivery.is_urgent) if urgent_only else statement)
-
-
 def _attempt_delivery(delivery: Delivery) -> None:
-    if not _is_recipient_authorized(delivery):
-        delivery.status = DeliveryStatus.CANCELLED
-        return
     try:
         delivery.status = _send_through_gateway(delivery)
     except Exception:
         # Any failure defers this row only; otherwise it would block the rows behind it.
         logger.exception("delivery_failed", delivery_id=str(delivery.id), channel=delivery.channel)
         _schedule_retry(delivery)
-
-
-def _is_recipient_authorized(delivery: Delivery) -> bool:
-    if delivery.phone_id is None:
-        return True
-    is_caregiver = exists().where(
-        Membership.phone_id == delivery.phone_id,
-        Membership.account_id == delivery.account_id,
-        IS_ACTIVE_CAREGIVER,
-    )
-    return bool(db.session.scalar(select(is_caregiver)))
 
 
 def _send_through_gateway(delivery: Delivery) -> DeliveryStatus:

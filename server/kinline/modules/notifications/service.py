@@ -1,7 +1,8 @@
 """Decides which channels reach an account, and writes the delivery rows."""
 
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from functools import partial
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -23,6 +24,9 @@ TEST_BODY = LocalizedText(
     en="This is how alerts will reach you. Nothing is wrong.",
     pt="É assim que os alertas lhe vão chegar. Está tudo bem.",
 )
+
+# The columns of a new `Delivery`. A sweep inserts thousands, so they are not ORM objects.
+DeliveryValues = dict[str, Any]
 
 
 @dataclass(frozen=True)
@@ -49,23 +53,29 @@ def list_channels(account: Account, *, allow_sms: bool, is_urgent: bool) -> list
 
 def build_deliveries(
     account: Account, content: NotificationContent, *, allow_sms: bool
-) -> list[Delivery]:
+) -> list[DeliveryValues]:
     return [
-        Delivery(account_id=account.id, channel=channel, **asdict(content))
+        {"account_id": account.id, "channel": channel, **vars(content)}
         for channel in list_channels(account, allow_sms=allow_sms, is_urgent=content.is_urgent)
     ]
 
 
-def queue_deliveries(deliveries: list[Delivery]) -> None:
-    """Add `deliveries` to the current transaction and start sending them after it commits."""
-    db.session.add_all(deliveries)
-    # This process also sends urgent rows itself, so they need neither the broker nor a worker.
-    # Each row is sent by whichever locks it first.
-    for channel in {delivery.channel for delivery in deliveries if delivery.is_urgent}:
-        send_urgent = partial(send_due_deliveries, channel, urgent_only=True)
-        run_after_commit(partial(start_background_thread, send_urgent))
-    for channel in {delivery.channel for delivery in deliveries}:
+def queue_deliveries(deliveries: list[DeliveryValues]) -> None:
+    """Add `deliveries` to the current transaction, and have a worker send them after it commits."""
+    if not deliveries:
+        return
+    db.session.execute(insert(Delivery), deliveries)
+    for channel in {delivery["channel"] for delivery in deliveries}:
         run_after_commit(partial(send_deliveries.delay, channel.value))
+
+
+def start_urgent_senders() -> None:
+    """Send the urgent rows from this process too, so they need neither the broker nor a worker.
+
+    Each row is sent by whichever locks it first.
+    """
+    for channel in Channel:
+        start_background_thread(partial(send_due_deliveries, channel, urgent_only=True))
 
 
 def delete_account_deliveries(account: Account) -> None:

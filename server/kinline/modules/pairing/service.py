@@ -9,7 +9,7 @@ from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import apply_changes, record_audit_event
 from kinline.modules.commands.lifecycle import fail_one_time_commands
 from kinline.modules.commands.models import CommandKind
-from kinline.modules.commands.service import queue_full_sync, queue_sync_command
+from kinline.modules.commands.service import create_sync_states, queue_full_sync, queue_sync_command
 from kinline.modules.devices.auth import mark_phone_seen
 from kinline.modules.devices.service import claim_device, revoke_device
 from kinline.modules.emergency.service import create_default_emergency_config
@@ -48,6 +48,7 @@ def pair_phone(account: Account, body: PairRequest) -> PhoneAccess:
 
     create_default_settings(phone, account.language)
     create_default_emergency_config(phone, account)
+    create_sync_states(phone)
     queue_full_sync(phone)
     publish_membership(membership)
     access = PhoneAccess(phone, account, membership)

@@ -7,7 +7,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from kinline.db import db
@@ -18,6 +18,21 @@ from kinline.modules.phones.models import IS_ACTIVE_MEMBER, ManagedPhone, Member
 
 # One message for both causes, so that an outsider cannot tell them apart.
 NOT_FOUND_MESSAGE = "resource is missing, or the account is not a member of its phone"
+
+_IS_MEMBER = and_(
+    Membership.phone_id == bindparam("phone_id"),
+    Membership.account_id == bindparam("account_id"),
+    IS_ACTIVE_MEMBER,
+)
+LOCK_MEMBER_PHONE = (
+    select(ManagedPhone.id)
+    .join(Membership)
+    .where(_IS_MEMBER)
+    .with_for_update(of=ManagedPhone, key_share=True)
+)
+SELECT_MEMBERSHIP = (
+    select(Membership).where(_IS_MEMBER).options(joinedload(Membership.phone, innerjoin=True))
+)
 
 ResultT = TypeVar("ResultT")
 
@@ -39,21 +54,10 @@ def authorize_phone(
     With `lock`, the membership is read after the phone's row lock is acquired, so a request
     that waited for a concurrent removal is refused.
     """
-    is_member = (
-        Membership.phone_id == phone_id,
-        Membership.account_id == account.id,
-        IS_ACTIVE_MEMBER,
-    )
+    parameters = {"phone_id": phone_id, "account_id": account.id}
     if lock:
-        db.session.execute(
-            select(ManagedPhone.id)
-            .join(Membership)
-            .where(*is_member)
-            .with_for_update(of=ManagedPhone, key_share=True)
-        )
-    membership = db.session.scalar(
-        select(Membership).where(*is_member).options(joinedload(Membership.phone, innerjoin=True))
-    )
+        db.session.execute(LOCK_MEMBER_PHONE, parameters)
+    membership = db.session.scalar(SELECT_MEMBERSHIP, parameters)
     if membership is None:
         raise NotFoundError(NOT_FOUND_MESSAGE)
     if membership.role not in roles:

@@ -1,22 +1,26 @@
 """Addresses events to a phone's people and to its device."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, select
 
-from kinline.db import db
+from kinline.db import cache_until_commit, db, run_before_commit
 from kinline.modules.accounts.models import AuthSession
-from kinline.modules.accounts.sessions import IS_LIVE_SESSION, get_session_room, publish_to_accounts
+from kinline.modules.accounts.sessions import (
+    IS_LIVE_SESSION,
+    publish_to_accounts,
+    publish_to_sessions,
+)
 from kinline.modules.phones.models import IS_ACTIVE_CAREGIVER, IS_ACTIVE_MEMBER, Membership
 from kinline.realtime import ServerEvent, publish_event
 
-SELECT_CAREGIVER_SESSIONS = (
-    select(Membership.phone_id, AuthSession.id)
-    .join(AuthSession, AuthSession.account_id == Membership.account_id)
-    .where(Membership.phone_id.in_(bindparam("phone_ids")), IS_ACTIVE_CAREGIVER, IS_LIVE_SESSION)
+IS_CAREGIVER_SESSION = and_(
+    AuthSession.account_id == Membership.account_id, IS_ACTIVE_CAREGIVER, IS_LIVE_SESSION
+)
+SELECT_CAREGIVER_SESSIONS = select(Membership.phone_id, AuthSession.id).where(
+    Membership.phone_id.in_(bindparam("phone_ids")), IS_CAREGIVER_SESSION
 )
 
 
@@ -44,22 +48,8 @@ def publish_to_device(device_id: UUID, event: ServerEvent) -> None:
 
 
 def publish_to_caregivers(phone_id: UUID, event: ServerEvent) -> None:
-    publish_batch_to_caregivers([(phone_id, event)])
-
-
-def publish_batch_to_caregivers(phone_events: Sequence[tuple[UUID, ServerEvent]]) -> None:
-    """Publish each event to the caregivers of the phone whose id it is paired with.
-
-    Recipients are read at each call, so a removed member needs no eviction from a room.
-    """
-    if not phone_events:
-        return
-    parameters = {"phone_ids": [phone_id for phone_id, _ in phone_events]}
-    rooms_by_phone = defaultdict(list)
-    for phone_id, auth_session_id in db.session.execute(SELECT_CAREGIVER_SESSIONS, parameters):
-        rooms_by_phone[phone_id].append(get_session_room(auth_session_id))
-    for phone_id, event in phone_events:
-        publish_event(rooms_by_phone[phone_id], event)
+    """Recipients are read as the transaction ends, so a removed member needs no eviction."""
+    _get_caregiver_events().append((phone_id, event))
 
 
 def publish_phone_change(phone_id: UUID) -> None:
@@ -68,3 +58,19 @@ def publish_phone_change(phone_id: UUID) -> None:
         select(Membership.account_id).where(Membership.phone_id == phone_id, IS_ACTIVE_MEMBER),
         ChangeEvent(phone_id=phone_id, resource=ChangedResource.PHONE),
     )
+
+
+@cache_until_commit
+def _get_caregiver_events() -> list[tuple[UUID, ServerEvent]]:
+    phone_events: list[tuple[UUID, ServerEvent]] = []
+    run_before_commit(lambda: _address_caregiver_events(phone_events))
+    return phone_events
+
+
+def _address_caregiver_events(phone_events: list[tuple[UUID, ServerEvent]]) -> None:
+    parameters = {"phone_ids": list({phone_id for phone_id, _ in phone_events})}
+    session_ids_by_phone = defaultdict(list)
+    for phone_id, auth_session_id in db.session.execute(SELECT_CAREGIVER_SESSIONS, parameters):
+        session_ids_by_phone[phone_id].append(auth_session_id)
+    for phone_id, event in phone_events:
+        publish_to_sessions(session_ids_by_phone[phone_id], event)

@@ -8,7 +8,7 @@ from sqlalchemy import ForeignKey, Index, and_, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinline.clock import get_current_time, get_zone
-from kinline.db import Base, CreationTime, UuidPrimaryKey
+from kinline.db import Base, CreationTime, UuidPrimaryKey, inline_enum
 from kinline.modules.accounts.models import Account, AccountForeignKey, OptionalAccountForeignKey
 
 ONLINE_TIMEOUT = timedelta(minutes=5)
@@ -50,6 +50,10 @@ CAREGIVER_ROLES = (Role.OWNER, Role.COMANAGER)
 ALL_ROLES = tuple(Role)
 
 
+def is_online(last_seen_at: datetime) -> bool:
+    return get_current_time() - last_seen_at <= ONLINE_TIMEOUT
+
+
 class ManagedPhone(Base):
     """A senior's phone. Its row lock serializes every write to the phone's data."""
 
@@ -83,7 +87,7 @@ class ManagedPhone(Base):
 
     @property
     def online(self) -> bool:
-        return get_current_time() - self.last_seen_at <= ONLINE_TIMEOUT
+        return is_online(self.last_seen_at)
 
     @property
     def zone_info(self) -> ZoneInfo:
@@ -136,5 +140,7 @@ class Membership(Base):
     invited_by: Mapped[Account | None] = relationship(foreign_keys="Membership.invited_by_id")
 
 
-IS_ACTIVE_MEMBER = Membership.status == MembershipStatus.ACTIVE
-IS_ACTIVE_CAREGIVER = and_(IS_ACTIVE_MEMBER, Membership.role.in_(CAREGIVER_ROLES))
+IS_ACTIVE_MEMBER = Membership.status == inline_enum(MembershipStatus.ACTIVE)
+IS_ACTIVE_CAREGIVER = and_(
+    IS_ACTIVE_MEMBER, Membership.role.in_([inline_enum(role) for role in CAREGIVER_ROLES])
+)

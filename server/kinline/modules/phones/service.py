@@ -3,7 +3,7 @@ from collections.abc import Iterator, Sequence
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import joinedload
 
 from kinline.db import commit_transaction, db
@@ -18,6 +18,18 @@ from kinline.modules.phones.models import (
 
 # A request for a phone in a sweep's batch waits until the whole batch commits.
 LOCK_BATCH_SIZE = 50
+SELECT_ACCOUNT_MEMBERSHIPS = (
+    select(Membership)
+    .where(Membership.account_id == bindparam("account_id"), IS_ACTIVE_MEMBER)
+    .options(joinedload(Membership.phone, innerjoin=True))
+    .order_by(Membership.created_at)
+)
+SELECT_CAREGIVERS = (
+    select(Membership.phone_id, Account)
+    .join(Membership.account)
+    .where(Membership.phone_id.in_(bindparam("phone_ids")), IS_ACTIVE_CAREGIVER)
+    .order_by(Membership.created_at)
+)
 
 
 class _PhoneRow(Protocol):
@@ -66,13 +78,7 @@ def lock_account_phones(account: Account) -> None:
 
 
 def list_account_memberships(account: Account) -> list[Membership]:
-    statement = (
-        select(Membership)
-        .where(Membership.account_id == account.id, IS_ACTIVE_MEMBER)
-        .options(joinedload(Membership.phone, innerjoin=True))
-        .order_by(Membership.created_at)
-    )
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(SELECT_ACCOUNT_MEMBERSHIPS, {"account_id": account.id}))
 
 
 def get_phone_row(model: type[RowT], row_id: UUID, phone: ManagedPhone) -> RowT:
@@ -112,14 +118,8 @@ def list_caregivers(phone_id: UUID) -> list[Account]:
 
 
 def load_caregivers_by_phone(phone_ids: list[UUID]) -> defaultdict[UUID, list[Account]]:
-    statement = (
-        select(Membership.phone_id, Account)
-        .join(Membership.account)
-        .where(Membership.phone_id.in_(phone_ids), IS_ACTIVE_CAREGIVER)
-        .order_by(Membership.created_at)
-    )
     caregivers_by_phone = defaultdict(list)
-    for phone_id, account in db.session.execute(statement):
+    for phone_id, account in db.session.execute(SELECT_CAREGIVERS, {"phone_ids": phone_ids}):
         caregivers_by_phone[phone_id].append(account)
     return caregivers_by_phone
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from kinline.clock import MAX_CLOCK_SKEW, get_current_time
 from kinline.db import db
-from kinline.modules.phones.events import ChangedResource, ChangeEvent, publish_batch_to_caregivers
+from kinline.modules.phones.events import ChangedResource, ChangeEvent, publish_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.phones.service import get_phone_row
 from kinline.modules.reminders.models import OccurrenceStatus, Reminder
@@ -57,10 +57,9 @@ def check_occurrences(reminder: Reminder, phone: ManagedPhone, cutoff: datetime)
 
 
 def publish_reminders_change(*phone_ids: UUID) -> None:
-    events = [
-        ChangeEvent(phone_id=phone_id, resource=ChangedResource.REMINDERS) for phone_id in phone_ids
-    ]
-    publish_batch_to_caregivers([(event.phone_id, event) for event in events])
+    for phone_id in phone_ids:
+        event = ChangeEvent(phone_id=phone_id, resource=ChangedResource.REMINDERS)
+        publish_to_caregivers(phone_id, event)
 
 
 def _record_status(reminder: Reminder, occurrence_at: datetime, status: OccurrenceStatus) -> None:

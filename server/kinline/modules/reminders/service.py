@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kinline.clock import get_current_time
 from kinline.db import db
@@ -28,12 +28,15 @@ from kinline.modules.reminders.schemas import (
 
 MAX_REMINDER_COUNT = 100
 SCHEDULE_FIELDS = {"time", "repeat", "weekdays", "date", "active"}
+SELECT_REMINDERS = (
+    select(Reminder)
+    .where(Reminder.phone_id == bindparam("phone_id"))
+    .order_by(Reminder.time, Reminder.id)
+)
 
 
 def list_reminders(phone: ManagedPhone) -> ReminderListResponse:
-    reminders = db.session.scalars(
-        select(Reminder).where(Reminder.phone_id == phone.id).order_by(Reminder.time, Reminder.id)
-    ).all()
+    reminders = db.session.scalars(SELECT_REMINDERS, {"phone_id": phone.id}).all()
     clips = find_media_files(reminder.audio_url for reminder in reminders)
     sync_state = get_sync_state(phone, CommandKind.SYNC_REMINDERS)
     return ReminderListResponse(

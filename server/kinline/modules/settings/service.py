@@ -1,8 +1,10 @@
 from datetime import timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from kinline.clock import get_current_time
-from kinline.db import db
+from kinline.db import cache_until_commit, db
 from kinline.errors import ErrorCode, InvalidInputError, VersionConflictError, check_version
 from kinline.localization import Language, LocalizedText
 from kinline.modules.alerts.models import AlertKind
@@ -22,6 +24,7 @@ DEFAULT_REJECTED_CALL_MESSAGE = LocalizedText(
     en="Everything is all right. You can call again a little later.",
     pt="Está tudo bem. Pode voltar a ligar um pouco mais tarde.",
 )
+SELECT_SETTINGS = select(PhoneSettings).where(PhoneSettings.phone_id == bindparam("phone_id"))
 
 
 def create_default_settings(phone: ManagedPhone, language: Language) -> None:
@@ -29,8 +32,9 @@ def create_default_settings(phone: ManagedPhone, language: Language) -> None:
     db.session.add(PhoneSettings(phone_id=phone.id, rejected_call_message=message))
 
 
+@cache_until_commit
 def get_settings(phone: ManagedPhone) -> PhoneSettings:
-    return db.session.get_one(PhoneSettings, phone.id)
+    return db.session.scalars(SELECT_SETTINGS, {"phone_id": phone.id}).one()
 
 
 def update_settings(access: PhoneAccess, body: SettingsUpdateRequest) -> None:
@@ -83,9 +87,9 @@ def serialize_settings(phone: ManagedPhone) -> SettingsResponse:
 def _save_values(access: PhoneAccess, settings: PhoneSettings, values: SettingsValues) -> None:
     _check_quiet_hours(values)
     _rearm_low_battery_alert(access.phone, settings.low_battery_pct, values.low_battery_pct)
+    sync_version = queue_sync_command(access.phone, CommandKind.SYNC_SETTINGS)
     changes = apply_changes(settings, values)
     settings.version += 1
-    sync_version = queue_sync_command(access.phone, CommandKind.SYNC_SETTINGS)
     changed_fields = {change.field: sync_version for change in changes}
     settings.field_sync_versions = settings.field_sync_versions | changed_fields
     if changes:

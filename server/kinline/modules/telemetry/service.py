@@ -1,79 +1,86 @@
-from datetime import datetime
+"""Records telemetry. Only a message that affects an alert needs the phone's lock."""
+
 from functools import partial
 
 from kinline.clock import get_current_time
-from kinline.db import db, run_after_commit
+from kinline.db import run_after_commit
 from kinline.errors import ForbiddenError
+from kinline.modules.accounts.sessions import publish_to_sessions
 from kinline.modules.alerts.models import AlertKind
 from kinline.modules.alerts.service import resolve_alert_kind
-from kinline.modules.geofences.tracking import find_nearest_geofence, handle_new_fix, load_geofences
+from kinline.modules.geofences.rules import find_nearest_geofence
+from kinline.modules.geofences.tracking import update_geofence_alert
 from kinline.modules.monitoring.tasks import check_low_battery
 from kinline.modules.phones.events import publish_to_caregivers
-from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
-from kinline.modules.settings.models import MAX_LOW_BATTERY_PCT
-from kinline.modules.settings.service import get_settings
-from kinline.modules.telemetry.rules import REARM_MARGIN_PCT, is_valid_fix, should_rearm_low_battery
+from kinline.modules.phones.models import is_online
+from kinline.modules.telemetry.rules import (
+    PhoneState,
+    TelemetryResult,
+    apply_telemetry,
+    is_battery_low,
+)
 from kinline.modules.telemetry.schemas import TelemetryEvent, TelemetryRequest
+from kinline.modules.telemetry.snapshots import (
+    PhoneSnapshot,
+    StaleSnapshotError,
+    lock_snapshot,
+    store_state,
+)
 
 
-def record_telemetry(phone: ManagedPhone, body: TelemetryRequest) -> None:
-    if body.phone_id not in (None, phone.id):
+def record_telemetry(snapshot: PhoneSnapshot, body: TelemetryRequest) -> None:
+    if body.phone_id not in (None, snapshot.phone_id):
         raise ForbiddenError(f"phoneId does not belong to the token: phoneId={body.phone_id}")
-    # No query here reads the phone's row, and autoflush would update it before each one.
-    with db.session.no_autoflush:
-        _apply_telemetry(phone, body)
+    result = _evaluate_message(snapshot, body)
+    if _may_affect_alerts(snapshot, result):
+        record_telemetry_under_lock(snapshot.device_token, body)
+        return
+    try:
+        auth_session_ids = store_state(snapshot, result.state)
+    except StaleSnapshotError:
+        record_telemetry_under_lock(snapshot.device_token, body)
+    else:
+        publish_to_sessions(auth_session_ids, _build_event(snapshot, result.state))
 
 
-def _apply_telemetry(phone: ManagedPhone, body: TelemetryRequest) -> None:
-    """The reading and the fix have their own timestamps; neither replaces a newer one."""
-    now = get_current_time()
-    measured_at = min(body.at, now)
-    located_at = min(body.located_at or measured_at, now)
-    geofences = load_geofences(phone) if phone.geofence_state else []
+def record_telemetry_under_lock(device_token: str, body: TelemetryRequest) -> None:
+    phone, snapshot = lock_snapshot(device_token)
+    result = _evaluate_message(snapshot, body)
+    for name, value in vars(result.state).items():
+        setattr(phone, name, value)
 
-    if _is_newest(measured_at, phone.telemetry_at):
-        _store_reading(phone, body, measured_at)
-    if is_valid_fix(body.lat, body.lng) and _is_newest(located_at, phone.located_at):
-        phone.lat, phone.lng, phone.accuracy_m = body.lat, body.lng, body.accuracy_m
-        phone.located_at = located_at
-        handle_new_fix(phone, geofences)
-
-    event = TelemetryEvent.from_row(
-        phone, phone_id=phone.id, nearest_geofence=find_nearest_geofence(phone, geofences)
-    )
-    publish_to_caregivers(phone.id, event)
-
-
-def _is_newest(instant: datetime, stored_instant: datetime | None) -> bool:
-    return stored_instant is None or instant >= stored_instant
-
-
-def _store_reading(phone: ManagedPhone, body: TelemetryRequest, measured_at: datetime) -> None:
-    if body.battery_pct is not None:
-        _check_battery(phone, body.battery_pct, charging=body.charging)
-        # A reading that was queued before a shutdown does not show whether the phone was charged.
-        if get_current_time() - measured_at <= ONLINE_TIMEOUT:
-            phone.was_offline = False
-    phone.telemetry_at = measured_at
-    phone.battery_pct = body.battery_pct
-    phone.charging = body.charging
-    phone.network_type = body.network_type
-    phone.signal_bars = body.signal_bars
-
-
-def _check_battery(phone: ManagedPhone, battery_pct: int, *, charging: bool) -> None:
-    # Every allowed threshold treats a reading this high alike, so the settings need no query.
-    is_above_every_threshold = battery_pct > MAX_LOW_BATTERY_PCT + REARM_MARGIN_PCT
-    threshold_pct = (
-        MAX_LOW_BATTERY_PCT if is_above_every_threshold else get_settings(phone).low_battery_pct
-    )
-    if battery_pct <= threshold_pct:
-        run_after_commit(partial(check_low_battery.delay, phone.id))
+    update_geofence_alert(phone, snapshot.state.geofence_state, has_moved=True)
     # Re-arming depends on this very reading, which the next may replace before a task runs.
-    elif should_rearm_low_battery(
-        battery_pct=battery_pct,
-        threshold_pct=threshold_pct,
-        charging=charging,
-        was_offline=phone.was_offline,
-    ):
+    if result.rearms_low_battery:
         resolve_alert_kind(phone, AlertKind.LOW_BATTERY)
+    elif is_battery_low(result.state, snapshot.threshold_pct):
+        run_after_commit(partial(check_low_battery.delay, phone.id))
+    publish_to_caregivers(phone.id, _build_event(snapshot, result.state))
+
+
+def _evaluate_message(snapshot: PhoneSnapshot, body: TelemetryRequest) -> TelemetryResult:
+    return apply_telemetry(
+        snapshot.state,
+        body,
+        areas=snapshot.areas,
+        threshold_pct=snapshot.threshold_pct,
+        now=get_current_time(),
+    )
+
+
+def _may_affect_alerts(snapshot: PhoneSnapshot, result: TelemetryResult) -> bool:
+    previous, current = snapshot.state, result.state
+    if not is_online(previous.last_seen_at) or current.geofence_state != previous.geofence_state:
+        return True
+    if snapshot.has_low_battery_alert:
+        return result.rearms_low_battery
+    # A task may be raising the alert for the previous reading at this moment.
+    return any(is_battery_low(state, snapshot.threshold_pct) for state in (previous, current))
+
+
+def _build_event(snapshot: PhoneSnapshot, state: PhoneState) -> TelemetryEvent:
+    return TelemetryEvent.from_row(
+        state,
+        phone_id=snapshot.phone_id,
+        nearest_geofence=find_nearest_geofence(state.fix, snapshot.areas, state.geofence_state),
+    )

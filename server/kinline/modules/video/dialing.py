@@ -32,7 +32,7 @@ from kinline.modules.video.schemas import (
     VideoRingingEvent,
     VideoStartEvent,
 )
-from kinline.modules.video.termination import end_call_if_expired, find_video_call
+from kinline.modules.video.termination import end_expired_calls, find_video_call
 
 
 def start_video_call(auth_session: AuthSession, event: VideoStartEvent) -> None:
@@ -41,7 +41,7 @@ def start_video_call(auth_session: AuthSession, event: VideoStartEvent) -> None:
     if db.session.get(VideoCall, call_id) or db.session.get(CallRecord, (phone.id, call_id)):
         raise InvalidInputError(f"callId is already in use: callId={call_id}", field="callId")
 
-    end_call_if_expired(phone)
+    end_expired_calls([phone.id])
     settings = SettingsValues.from_row(get_settings(phone))
     if reason := _find_refusal_reason(access, settings, event):
         publish_to_session(auth_session.id, VideoEndedEvent(call_id=call_id, reason=reason))

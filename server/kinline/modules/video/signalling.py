@@ -21,7 +21,7 @@ from kinline.modules.video.schemas import (
     VideoKeepaliveEvent,
     VideoSignalEvent,
 )
-from kinline.modules.video.termination import end_call_if_expired, end_video_call, find_video_call
+from kinline.modules.video.termination import end_expired_calls, end_video_call, find_video_call
 
 
 @dataclass(frozen=True)
@@ -57,7 +57,7 @@ def record_keepalive(principal: Principal, event: VideoKeepaliveEvent) -> None:
     else:
         peer.call.device_seen_at = get_current_time()
     # The timeouts then hold while the worker, and with it the sweep, is down.
-    end_call_if_expired(peer.phone)
+    end_expired_calls([peer.phone.id])
 
 
 def leave_call(principal: Principal, event: VideoEndEvent) -> None:

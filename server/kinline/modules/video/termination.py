@@ -1,15 +1,17 @@
 """Every way in which a video call ends. Callers hold the phone's row lock."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.orm import joinedload
 
 from kinline.clock import get_current_time
 from kinline.db import db
 from kinline.modules.accounts.sessions import publish_to_session
 from kinline.modules.calls.models import CallOutcome, CallRecord
-from kinline.modules.calls.service import save_call
+from kinline.modules.calls.service import save_calls
 from kinline.modules.phones.events import publish_to_device
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.video.models import VideoCall, VideoEndReason
@@ -17,11 +19,16 @@ from kinline.modules.video.schemas import VideoEndedEvent
 
 RING_TIMEOUT = timedelta(seconds=45)
 KEEPALIVE_TIMEOUT = timedelta(seconds=30)
+# A call may have been loaded before its phone was locked.
+SELECT_VIDEO_CALLS = (
+    select(VideoCall)
+    .where(VideoCall.phone_id.in_(bindparam("phone_ids")))
+    .execution_options(populate_existing=True)
+)
 
 
 def find_video_call(phone: ManagedPhone) -> VideoCall | None:
-    statement = select(VideoCall).where(VideoCall.phone_id == phone.id)
-    return db.session.scalar(statement.execution_options(populate_existing=True))
+    return db.session.scalar(SELECT_VIDEO_CALLS, {"phone_ids": [phone.id]})
 
 
 def find_expiry_reason(call: VideoCall) -> VideoEndReason | None:
@@ -37,6 +44,38 @@ def find_expiry_reason(call: VideoCall) -> VideoEndReason | None:
 
 def end_video_call(phone: ManagedPhone, call: VideoCall, reason: VideoEndReason) -> None:
     record = db.session.get_one(CallRecord, (phone.id, call.id))
+    _close_call(phone, call, record, reason)
+    save_calls([(phone, record)])
+
+
+def end_expired_calls(phone_ids: Sequence[UUID]) -> None:
+    statement = (
+        SELECT_VIDEO_CALLS.add_columns(ManagedPhone, CallRecord)
+        .join_from(VideoCall, ManagedPhone)
+        .join(
+            CallRecord,
+            and_(CallRecord.phone_id == VideoCall.phone_id, CallRecord.id == VideoCall.id),
+        )
+        .options(joinedload(CallRecord.account))
+    )
+    phone_records = []
+    for call, phone, record in db.session.execute(statement, {"phone_ids": phone_ids}).all():
+        if reason := find_expiry_reason(call):
+            _close_call(phone, call, record, reason)
+            phone_records.append((phone, record))
+    if phone_records:
+        save_calls(phone_records)
+
+
+def interrupt_video_call(phone: ManagedPhone, *, only_account_id: UUID | None = None) -> None:
+    call = find_video_call(phone)
+    if call and only_account_id in (None, call.account_id):
+        end_video_call(phone, call, VideoEndReason.INTERRUPTED)
+
+
+def _close_call(
+    phone: ManagedPhone, call: VideoCall, record: CallRecord, reason: VideoEndReason
+) -> None:
     if call.answered_at is None:
         record.outcome = CallOutcome.MISSED
     else:
@@ -45,20 +84,7 @@ def end_video_call(phone: ManagedPhone, call: VideoCall, reason: VideoEndReason)
         record.outcome = record.outcome or CallOutcome.ANSWERED
         record.duration_sec = max(0, round((ended_at - call.answered_at).total_seconds()))
     db.session.delete(call)
-    save_call(phone, record)
 
     event = VideoEndedEvent(call_id=call.id, reason=reason)
     publish_to_session(call.auth_session_id, event)
     publish_to_device(phone.device_id, event)
-
-
-def end_call_if_expired(phone: ManagedPhone) -> None:
-    call = find_video_call(phone)
-    if call and (reason := find_expiry_reason(call)):
-        end_video_call(phone, call, reason)
-
-
-def interrupt_video_call(phone: ManagedPhone, *, only_account_id: UUID | None = None) -> None:
-    call = find_video_call(phone)
-    if call and only_account_id in (None, call.account_id):
-        end_video_call(phone, call, VideoEndReason.INTERRUPTED)

@@ -1,0 +1,53 @@
+"""The two connection pools of a process, which share `DATABASE_POOL_SIZE` connections."""
+
+from sqlalchemy import Engine, create_engine
+
+from kinline.config import MIN_DATABASE_POOL_SIZE, Config
+
+AUTOCOMMIT_POOL_SIZE = 6
+CONNECTION_OPTIONS = (
+    "-c timezone=UTC -c statement_timeout=30s -c idle_in_transaction_session_timeout=60s"
+)
+
+
+def create_transactional_engine(config: Config) -> Engine:
+    return _create_pooled_engine(
+        config,
+        pool_size=max(MIN_DATABASE_POOL_SIZE, config.database_pool_size - AUTOCOMMIT_POOL_SIZE),
+        # After a PostgreSQL restart, a stale connection must not fail an emergency dial.
+        pool_pre_ping=True,
+    )
+
+
+def create_autocommit_engine(config: Config) -> Engine:
+    """Serves heartbeats and telemetry, so that a burst of them takes no connection from a dial.
+
+    After a PostgreSQL restart, the first request fails and renews the pool. A device repeats it.
+    """
+    return _create_pooled_engine(
+        config,
+        pool_size=AUTOCOMMIT_POOL_SIZE,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
+    )
+
+
+def _create_pooled_engine(config: Config, **options: object) -> Engine:
+    return create_engine(
+        config.database_url,
+        max_overflow=0,
+        pool_timeout=10,
+        # The connection that was used last has the most prepared statements.
+        pool_use_lifo=True,
+        # Parameters include coordinates and hashes, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": 5,
+            # These three end the wait for a host that vanished without closing the connection.
+            "keepalives_idle": 10,
+            "keepalives_interval": 5,
+            "tcp_user_timeout": 10_000,
+            "options": CONNECTION_OPTIONS,
+        },
+        **options,
+    )

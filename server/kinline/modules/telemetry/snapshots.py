@@ -1,0 +1,109 @@
+"""Reads all that a telemetry message needs in one statement, and writes its result in another."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, fields
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Text, bindparam, cast, func, literal_column, select, update
+
+from kinline.db import db
+from kinline.modules.accounts.models import AuthSession
+from kinline.modules.alerts.models import AlertKind, build_unresolved_alert_condition
+from kinline.modules.devices.auth import IS_DEVICE_PHONE, authenticate_device, require_phone
+from kinline.modules.devices.service import hash_device_token
+from kinline.modules.geofences.models import Geofence
+from kinline.modules.geofences.rules import GeofenceArea
+from kinline.modules.geofences.tracking import AREA_COLUMNS
+from kinline.modules.phones.events import IS_CAREGIVER_SESSION
+from kinline.modules.phones.models import ManagedPhone, Membership
+from kinline.modules.settings.models import PhoneSettings
+from kinline.modules.telemetry.rules import PhoneState
+
+STATE_NAMES = [field.name for field in fields(PhoneState)]
+# PostgreSQL changes `xmin` whenever the row is updated.
+ROW_VERSION = cast(literal_column("phones.xmin"), Text)
+
+_SELECT_AREAS = select(func.json_agg(func.json_build_array(*AREA_COLUMNS))).where(
+    Geofence.phone_id == ManagedPhone.id
+)
+SELECT_SNAPSHOT = (
+    select(
+        ManagedPhone.id,
+        ROW_VERSION,
+        PhoneSettings.low_battery_pct,
+        build_unresolved_alert_condition(AlertKind.LOW_BATTERY),
+        _SELECT_AREAS.scalar_subquery(),
+        *(getattr(ManagedPhone, name) for name in STATE_NAMES),
+    )
+    .join(PhoneSettings)
+    .where(IS_DEVICE_PHONE)
+)
+
+_LOCK_UNCHANGED_PHONE = (
+    select(ManagedPhone.id)
+    .where(ManagedPhone.id == bindparam("phone_id"), bindparam("row_version") == ROW_VERSION)
+    .with_for_update(key_share=True, skip_locked=True)
+    .correlate(None)
+)
+_SELECT_RECIPIENTS = select(func.array_agg(AuthSession.id)).where(
+    Membership.phone_id == bindparam("phone_id"), IS_CAREGIVER_SESSION
+)
+UPDATE_UNCHANGED_PHONE = (
+    update(ManagedPhone)
+    .where(ManagedPhone.id == _LOCK_UNCHANGED_PHONE.scalar_subquery())
+    .returning(_SELECT_RECIPIENTS.scalar_subquery())
+)
+
+
+@dataclass(frozen=True)
+class PhoneSnapshot:
+    device_token: str
+    phone_id: UUID
+    row_version: str
+    threshold_pct: int
+    has_low_battery_alert: bool
+    areas: list[GeofenceArea]
+    state: PhoneState
+
+
+class StaleSnapshotError(Exception):
+    """Another transaction has updated the phone since the snapshot, or holds its lock."""
+
+
+def load_snapshot(device_token: str) -> PhoneSnapshot:
+    """Authenticate a paired device without locking its phone."""
+    with db.autocommit_engine.connect() as connection:
+        parameters = {"token_hash": hash_device_token(device_token)}
+        row = connection.execute(SELECT_SNAPSHOT, parameters).first()
+    # The full authentication tells an unknown token from an unpaired device.
+    return _parse_snapshot(device_token, row) if row else lock_snapshot(device_token)[1]
+
+
+def lock_snapshot(device_token: str) -> tuple[ManagedPhone, PhoneSnapshot]:
+    phone = require_phone(authenticate_device(device_token))
+    row = db.session.execute(SELECT_SNAPSHOT, {"token_hash": hash_device_token(device_token)}).one()
+    return phone, _parse_snapshot(device_token, row)
+
+
+def store_state(snapshot: PhoneSnapshot, state: PhoneState) -> list[UUID]:
+    """Commit `state`, and return the ids of the sign-ins that may see it at that moment."""
+    parameters = {"phone_id": snapshot.phone_id, "row_version": snapshot.row_version}
+    with db.autocommit_engine.connect() as connection:
+        row = connection.execute(UPDATE_UNCHANGED_PHONE, parameters | vars(state)).first()
+    if row is None:
+        raise StaleSnapshotError(f"phone has changed or is locked: id={snapshot.phone_id}")
+    return list(row[0] or [])
+
+
+def _parse_snapshot(device_token: str, row: Sequence[Any]) -> PhoneSnapshot:
+    phone_id, row_version, threshold_pct, has_low_battery_alert, area_rows, *state_values = row
+    return PhoneSnapshot(
+        device_token=device_token,
+        phone_id=phone_id,
+        row_version=row_version,
+        threshold_pct=threshold_pct,
+        has_low_battery_alert=has_low_battery_alert,
+        areas=[GeofenceArea(*values) for values in area_rows or []],
+        state=PhoneState(*state_values),
+    )
