@@ -2,6 +2,7 @@
 
 import gzip
 import json
+import struct
 import sys
 from contextlib import closing
 from http.client import HTTPConnection
@@ -84,6 +85,18 @@ def test_photo_with_too_many_pixels_is_not_decoded(family):
     Image.new("1", (16_000, 16_000)).save(photo, "PNG")
 
     response = family.owner_client.post("/account/media", files={"file": photo.getvalue()})
+
+    assert (response.status_code, response.json()["code"]) == (413, "photoTooLarge")
+
+
+@pytest.mark.parametrize("side", [16_000, 65_535])
+def test_gif_that_declares_too_many_pixels_is_not_allocated(family, side):
+    photo = BytesIO()
+    # With disposal method 2, Pillow allocates the frame's background while it reads the header.
+    Image.new("P", (8, 8)).save(photo, "GIF", disposal=2)
+    content = photo.getvalue().replace(struct.pack("<HH", 8, 8), struct.pack("<HH", side, side))
+
+    response = family.owner_client.post("/account/media", files={"file": content})
 
     assert (response.status_code, response.json()["code"]) == (413, "photoTooLarge")
 

@@ -1,5 +1,6 @@
 """Identifies an upload by its bytes, enforces its limits and prepares it for storage."""
 
+import warnings
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -23,8 +24,10 @@ AUDIO_TOLERANCE_SECONDS = 0.5
 MIN_AUDIO_SECONDS = 0.1
 
 register_heif_opener()
-# `_process_photo` enforces its own limit, before any pixel is decoded.
-Image.MAX_IMAGE_PIXELS = None
+# `Image.open` allocates a GIF's frame before `_process_photo` can check its size, so Pillow's own
+# limit stays on. It is doubled because Pillow allows an AVIF image only half of it.
+Image.MAX_IMAGE_PIXELS = 2 * MAX_PHOTO_PIXELS
+warnings.simplefilter("error", Image.DecompressionBombWarning)
 
 
 @dataclass(frozen=True)
@@ -42,6 +45,8 @@ def process_upload(content: bytes) -> ProcessedMedia:
         return _process_photo(content)
     except UnidentifiedImageError:
         return _process_audio(content)
+    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
+        raise _create_photo_too_large_error() from error
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
         raise InvalidInputError(
             "image data is truncated or corrupt", code=ErrorCode.PHOTO_CORRUPT, field="file"
@@ -52,11 +57,7 @@ def _process_photo(content: bytes) -> ProcessedMedia:
     with Image.open(BytesIO(content), formats=PHOTO_FORMATS) as image:
         pixel_count = image.width * image.height
         if len(content) > MAX_PHOTO_BYTES or pixel_count > MAX_PHOTO_PIXELS:
-            raise PayloadTooLargeError(
-                f"photo exceeds {MAX_PHOTO_BYTES} bytes or {MAX_PHOTO_PIXELS} pixels",
-                code=ErrorCode.PHOTO_TOO_LARGE,
-                field="file",
-            )
+            raise _create_photo_too_large_error()
         image.thumbnail(STORED_PHOTO_SIZE)
         upright_image = ImageOps.exif_transpose(image).convert("RGBA")
 
@@ -93,6 +94,14 @@ def _process_audio(content: bytes) -> ProcessedMedia:
             field="file",
         )
     return ProcessedMedia(MediaKind.AUDIO, content_type, content, duration_sec)
+
+
+def _create_photo_too_large_error() -> PayloadTooLargeError:
+    return PayloadTooLargeError(
+        f"photo exceeds {MAX_PHOTO_BYTES} bytes or {MAX_PHOTO_PIXELS} pixels",
+        code=ErrorCode.PHOTO_TOO_LARGE,
+        field="file",
+    )
 
 
 def _create_unsupported_error() -> InvalidInputError:
