@@ -101,6 +101,16 @@ def test_gif_that_declares_too_many_pixels_is_not_allocated(family, side):
     assert (response.status_code, response.json()["code"]) == (413, "photoTooLarge")
 
 
+def test_photo_with_transparency_is_not_copied_at_full_size(family):
+    photo = BytesIO()
+    # 72 MB of pixels: `MEMORY_HEADROOM_BYTES` holds one copy but not two.
+    Image.new("RGBA", (8000, 2250)).save(photo, "PNG")
+
+    response = family.owner_client.post("/account/media", files={"file": photo.getvalue()})
+
+    assert response.status_code == 201
+
+
 def test_endless_websocket_message_ends_the_connection(api):
     connection = websocket.create_connection(api.websocket_url, timeout=10)
     opcodes = [websocket.ABNF.OPCODE_BINARY, *repeat(websocket.ABNF.OPCODE_CONT, INPUT_MEGABYTES)]

@@ -11,10 +11,10 @@ from tinytag import TinyTag, TinyTagException
 from kinline.errors import ErrorCode, InvalidInputError, PayloadTooLargeError
 from kinline.modules.media.containers import has_video_track, is_truncated
 from kinline.modules.media.models import MediaKind
+from kinline.modules.media.resizing import shrink_photo
 
 MAX_PHOTO_BYTES = 20 * 1024 * 1024
 MAX_PHOTO_PIXELS = 100_000_000
-STORED_PHOTO_SIZE = (800, 800)
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF", "BMP")
 AUDIO_CONTENT_TYPES = ("audio/mp4", "audio/mpeg", "audio/wav")
 MAX_AUDIO_BYTES = 5 * 1024 * 1024
@@ -58,8 +58,7 @@ def _process_photo(content: bytes) -> ProcessedMedia:
         pixel_count = image.width * image.height
         if len(content) > MAX_PHOTO_BYTES or pixel_count > MAX_PHOTO_PIXELS:
             raise _create_photo_too_large_error()
-        image.thumbnail(STORED_PHOTO_SIZE)
-        upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+        upright_image = ImageOps.exif_transpose(shrink_photo(image)).convert("RGBA")
 
     # A new image carries over pixels only: no EXIF position, no comment, no transparency.
     stored_image = Image.new("RGB", upright_image.size, "white")
