@@ -15,6 +15,8 @@ from kinline.modules.media.resizing import shrink_photo
 
 MAX_PHOTO_BYTES = 20 * 1024 * 1024
 MAX_PHOTO_PIXELS = 100_000_000
+# Decoding takes up to 13 bytes per pixel. The app's own uploads have 640,000 pixels at most.
+LARGE_PHOTO_PIXELS = 4_000_000
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF", "AVIF", "GIF", "BMP")
 AUDIO_CONTENT_TYPES = ("audio/mp4", "audio/mpeg", "audio/wav")
 MAX_AUDIO_BYTES = 5 * 1024 * 1024
@@ -22,6 +24,9 @@ MAX_AUDIO_SECONDS = 60
 # A recorder that stops at the limit still flushes a few more frames.
 AUDIO_TOLERANCE_SECONDS = 0.5
 MIN_AUDIO_SECONDS = 0.1
+
+PIXEL_LIMIT_ERRORS = (Image.DecompressionBombError, Image.DecompressionBombWarning)
+IMAGE_DATA_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
 
 register_heif_opener()
 # `Image.open` allocates a GIF's frame before `_process_photo` can check its size, so Pillow's own
@@ -38,6 +43,15 @@ class ProcessedMedia:
     duration_sec: float | None = None
 
 
+def is_large_photo(content: bytes) -> bool:
+    """Read the header only. A file whose header `process_upload` refuses is not large."""
+    try:
+        with Image.open(BytesIO(content), formats=PHOTO_FORMATS) as image:
+            return LARGE_PHOTO_PIXELS < image.width * image.height <= MAX_PHOTO_PIXELS
+    except (*PIXEL_LIMIT_ERRORS, *IMAGE_DATA_ERRORS):
+        return False
+
+
 def process_upload(content: bytes) -> ProcessedMedia:
     if not content:
         raise InvalidInputError("file has 0 bytes", code=ErrorCode.MEDIA_EMPTY, field="file")
@@ -45,9 +59,9 @@ def process_upload(content: bytes) -> ProcessedMedia:
         return _process_photo(content)
     except UnidentifiedImageError:
         return _process_audio(content)
-    except (Image.DecompressionBombError, Image.DecompressionBombWarning) as error:
+    except PIXEL_LIMIT_ERRORS as error:
         raise _create_photo_too_large_error() from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except IMAGE_DATA_ERRORS as error:
         raise InvalidInputError(
             "image data is truncated or corrupt", code=ErrorCode.PHOTO_CORRUPT, field="file"
         ) from error

@@ -13,11 +13,12 @@ from kinline.db import db, run_after_commit
 from kinline.errors import ErrorCode, InvalidInputError
 from kinline.modules.accounts.models import Account
 from kinline.modules.media.models import MEDIA_URL_PREFIX, MediaFile, MediaKind
-from kinline.modules.media.processing import process_upload
+from kinline.modules.media.processing import ProcessedMedia, is_large_photo, process_upload
 from kinline.threads import run_in_native_thread
 
-# Decoding the largest accepted photo takes several hundred megabytes.
-_processing_slot = BoundedSemaphore(1)
+# A large photo takes seconds and up to 1.3 GB. One is decoded at a time, and no other upload waits.
+_large_photo_slot = BoundedSemaphore(1)
+_ordinary_upload_slot = BoundedSemaphore(1)
 
 
 def get_media_path(media_id: UUID) -> Path:
@@ -25,8 +26,7 @@ def get_media_path(media_id: UUID) -> Path:
 
 
 def store_upload(file: FileStorage, uploader: Account, phone_id: UUID | None) -> MediaFile:
-    with _processing_slot:
-        processed = run_in_native_thread(partial(process_upload, file.read()))
+    processed = _process_file(file)
     media_file = MediaFile(
         phone_id=phone_id,
         uploader_id=uploader.id,
@@ -69,6 +69,15 @@ def delete_media_files(*conditions: ColumnElement[bool]) -> None:
     statement = delete(MediaFile).where(*conditions).returning(MediaFile.id)
     for media_id in db.session.scalars(statement):
         run_after_commit(partial(get_media_path(media_id).unlink, missing_ok=True))
+
+
+def _process_file(file: FileStorage) -> ProcessedMedia:
+    """`file` is read inside a slot each time, so a waiting upload stays on disk."""
+    with _ordinary_upload_slot:
+        is_large = run_in_native_thread(partial(is_large_photo, file.read()))
+    file.seek(0)
+    with _large_photo_slot if is_large else _ordinary_upload_slot:
+        return run_in_native_thread(partial(process_upload, file.read()))
 
 
 def _write_file(path: Path, content: bytes) -> None:
