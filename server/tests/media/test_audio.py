@@ -4,6 +4,7 @@ from tests.support.audio import build_wav, read_media_fixture
 from tests.support.resources import get_field_errors
 
 AAC_CLIP = read_media_fixture("clip.m4a")
+MP3_CLIP = read_media_fixture("clip.mp3")
 
 
 def test_aac_clip_is_identified_by_its_bytes(owner_client, phone):
@@ -20,6 +21,11 @@ def test_clip_with_a_64_bit_box_size_is_accepted(owner_client, phone):
     content = AAC_CLIP[:start] + header + AAC_CLIP[start + len(header) :]
 
     assert owner_client.upload_file(phone, content).status_code == 201
+
+
+@pytest.mark.parametrize("file_name", ["clip.mp3", "clip_without_length.mp3"])
+def test_complete_mp3_clip_is_accepted(owner_client, phone, file_name):
+    assert owner_client.upload_file(phone, read_media_fixture(file_name)).status_code == 201
 
 
 def test_device_downloads_the_clip_unchanged(owner_client, phone):
@@ -49,8 +55,8 @@ def test_clip_without_samples_is_refused(owner_client, phone, content):
 
 @pytest.mark.parametrize(
     "content",
-    [AAC_CLIP, read_media_fixture("clip_header_first.m4a"), build_wav(1)],
-    ids=["m4a", "m4a-header-first", "wav"],
+    [AAC_CLIP, read_media_fixture("clip_header_first.m4a"), build_wav(1), MP3_CLIP],
+    ids=["m4a", "m4a-header-first", "wav", "mp3"],
 )
 def test_truncated_clip_is_refused(owner_client, phone, content):
     response = owner_client.upload_file(phone, content[: len(content) // 2])

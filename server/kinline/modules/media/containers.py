@@ -3,9 +3,14 @@
 from collections.abc import Iterator
 from typing import NamedTuple
 
+from tinytag import TinyTag
+
 MP4_HEADER_BYTES = 8
 MP4_LARGE_HEADER_BYTES = 16
 RIFF_HEADER_BYTES = 8
+# An MP3 file declares its length only in an optional Xing or VBRI header. Without one, tinytag
+# estimates the duration from the file's size, and can exceed it slightly.
+MIN_MP3_SIZE_RATIO = 0.9
 
 
 class _Mp4Box(NamedTuple):
@@ -14,13 +19,16 @@ class _Mp4Box(NamedTuple):
     is_complete: bool
 
 
-def is_truncated(content: bytes, content_type: str) -> bool:
-    """Return whether `content` is shorter than its headers declare. MP3 declares no length."""
+def is_truncated(content: bytes, content_type: str, audio: TinyTag) -> bool:
+    """Return whether `content` is shorter than its headers declare."""
     match content_type:
         case "audio/mp4":
             return not all(box.is_complete for box in _iterate_boxes(memoryview(content)))
         case "audio/wav":
             return len(content) < RIFF_HEADER_BYTES + int.from_bytes(content[4:8], "little")
+        case "audio/mpeg" if audio.bitrate and audio.duration:
+            declared_bytes = audio.duration * audio.bitrate * 1000 / 8
+            return len(content) < declared_bytes * MIN_MP3_SIZE_RATIO
         case _:
             return False
 

@@ -95,7 +95,7 @@ def _process_audio(content: bytes) -> ProcessedMedia:
     # The byte order mark of a UTF-16 text file matches the MP3 signature.
     if duration_sec < MIN_AUDIO_SECONDS and content_type == "audio/mpeg":
         raise _create_unsupported_error()
-    if duration_sec < MIN_AUDIO_SECONDS or is_truncated(content, content_type):
+    if duration_sec < MIN_AUDIO_SECONDS or is_truncated(content, content_type, audio):
         raise InvalidInputError(
             "audio is truncated or has no samples", code=ErrorCode.AUDIO_EMPTY, field="file"
         )
