@@ -1,11 +1,12 @@
 """Decides which channels reach an account, and writes the delivery rows."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from functools import partial
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from pydantic_core import to_json
+from sqlalchemy import JSON, Text, bindparam, cast, delete, func, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kinline.context import get_gateways
@@ -39,6 +40,15 @@ class NotificationContent:
     phone_id: UUID | None = None
 
 
+# One statement with a JSON array takes half the time of one statement for each row.
+_NEW_DELIVERIES = func.json_populate_recordset(
+    literal_column("NULL::deliveries"), cast(bindparam("rows", type_=Text), JSON)
+).table_valued(
+    "id", "account_id", "channel", *(field.name for field in fields(NotificationContent))
+)
+INSERT_DELIVERIES = insert(Delivery).from_select(_NEW_DELIVERIES.c.keys(), select(_NEW_DELIVERIES))
+
+
 def list_channels(account: Account, *, allow_sms: bool, is_urgent: bool) -> list[Channel]:
     gateways = get_gateways()
     channels = []
@@ -55,7 +65,7 @@ def build_deliveries(
     account: Account, content: NotificationContent, *, allow_sms: bool
 ) -> list[DeliveryValues]:
     return [
-        {"account_id": account.id, "channel": channel, **vars(content)}
+        {"id": uuid4(), "account_id": account.id, "channel": channel, **vars(content)}
         for channel in list_channels(account, allow_sms=allow_sms, is_urgent=content.is_urgent)
     ]
 
@@ -64,7 +74,7 @@ def queue_deliveries(deliveries: list[DeliveryValues]) -> None:
     """Add `deliveries` to the current transaction, and have a worker send them after it commits."""
     if not deliveries:
         return
-    db.session.execute(insert(Delivery), deliveries)
+    db.session.connection().execute(INSERT_DELIVERIES, {"rows": to_json(deliveries).decode()})
     for channel in {delivery["channel"] for delivery in deliveries}:
         run_after_commit(partial(send_deliveries.delay, channel.value))
 
