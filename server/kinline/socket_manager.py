@@ -8,10 +8,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 import structlog
 from redis import RedisError
-from socketio import Manager, PubSubManager
+from socketio import PubSubManager
 
 from kinline.config import Config
 from kinline.redis_client import get_redis_client
+from kinline.socket_rooms import RoomManager
 
 RESUBSCRIBE_DELAY_SECONDS = 1
 
@@ -20,13 +21,7 @@ Message = dict[str, object]
 logger = structlog.get_logger()
 
 
-class _DisconnectingManager(Manager):  # type: ignore[misc]
-    def close_room(self, room: str, namespace: str) -> None:
-        for socket_id, _ in list(self.get_participants(namespace, room)):
-            self.server.disconnect(socket_id, namespace=namespace, ignore_queue=True)
-
-
-class SocketManager(PubSubManager, _DisconnectingManager):  # type: ignore[misc]
+class SocketManager(PubSubManager, RoomManager):  # type: ignore[misc]
     """`PubSubManager` relays `close_room` to every process, where it disconnects the sockets.
 
     The library's `RedisManager` blocks the publishing request while Redis hangs, and takes up to
@@ -34,7 +29,7 @@ class SocketManager(PubSubManager, _DisconnectingManager):  # type: ignore[misc]
     """
 
     def __init__(self, config: Config) -> None:
-        super().__init__(channel=f"{config.redis_key_prefix}socketio")
+        PubSubManager.__init__(self, channel=f"{config.redis_key_prefix}socketio")
         self._redis_client = get_redis_client(config.redis_url)
         self._unsent_messages: deque[Message] = deque()
         # One thread keeps the messages in order, which video signalling needs.
