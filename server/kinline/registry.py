@@ -13,6 +13,7 @@ from kinline.modules.commands.routes import blueprint as commands_blueprint
 from kinline.modules.contacts.routes import blueprint as contacts_blueprint
 from kinline.modules.contacts.service import video_access_revoked
 from kinline.modules.device_config.routes import blueprint as device_config_blueprint
+from kinline.modules.devices.admission import release_routine_slot
 from kinline.modules.devices.routes import blueprint as devices_blueprint
 from kinline.modules.emergency.cli import subscription_commands
 from kinline.modules.emergency.routes import blueprint as emergency_blueprint
@@ -77,6 +78,7 @@ TASK_MODULES = (
 def register_modules(app: APIFlask) -> None:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    app.teardown_request(release_routine_slot)
     app.cli.add_command(subscription_commands)
     celery_app.conf.imports = TASK_MODULES
 

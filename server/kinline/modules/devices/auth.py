@@ -14,6 +14,7 @@ from kinline.modules.accounts.models import AuthSession
 from kinline.modules.accounts.sessions import authenticate_account
 from kinline.modules.alerts.models import AlertKind
 from kinline.modules.alerts.service import resolve_alert_kind
+from kinline.modules.devices.admission import acquire_routine_slot
 from kinline.modules.devices.models import Device
 from kinline.modules.devices.service import hash_device_token
 from kinline.modules.phones.events import publish_phone_change
@@ -45,6 +46,7 @@ Principal = AuthSession | DeviceIdentity
 
 def authenticate_device(token: str) -> DeviceIdentity:
     """Identify the device. For a paired one, also lock the phone and set `last_seen_at`."""
+    acquire_routine_slot()
     parameters = {"token_hash": hash_device_token(token)}
     if phone := db.session.scalar(LOCK_ONLINE_PHONE, parameters):
         return DeviceIdentity(phone.device_id, phone)
