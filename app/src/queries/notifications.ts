@@ -1,4 +1,4 @@
-import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getChannels, registerPushToken, sendTestAlert } from '@/api/generated/notifications';
@@ -7,6 +7,7 @@ import { useServices } from '@/services';
 
 import { queryKeys } from './keys';
 import { usePermission } from './permissions';
+import { useRetriedTask } from './retriedTask';
 
 export type PushStatus = ChannelStatus | 'noPermission';
 
@@ -53,16 +54,12 @@ export function usePushTokenRegistration(): void {
   async function sendPushToken(body: PushTokenRequest) {
     await registerPushToken(body);
     void queryClient.invalidateQueries({ queryKey: queryKeys.channels });
-    return true;
   }
 
-  // A query, unlike a mutation, runs once per token and is repeated until it succeeds.
-  useQuery({
-    queryKey: ['pushTokenRegistration', pushToken],
-    queryFn: pushToken ? () => sendPushToken(pushToken) : skipToken,
-    staleTime: (query) => (query.state.data ? 'static' : 0),
-    refetchInterval: (query) => (query.state.data ? false : RETRY_INTERVAL_MS),
-    meta: { isTransient: true },
+  useRetriedTask({
+    taskKey: ['pushTokenRegistration', pushToken],
+    runTask: pushToken ? () => sendPushToken(pushToken) : null,
+    retryIntervalMs: RETRY_INTERVAL_MS,
   });
 }
 
