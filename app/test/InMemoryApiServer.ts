@@ -27,7 +27,7 @@ export class ApiFailure extends Error {
 export class InMemoryApiServer {
   isReachable = true;
   private readonly handlers = new Map<Route, (request: ApiRequest<never>) => unknown>();
-  private readonly receivedRequests: { route: Route; body: unknown }[] = [];
+  private readonly receivedRequests: { route: Route; body: unknown; token?: string }[] = [];
 
   /** Replaces any earlier handler of `route`. */
   handleRoute<Response = void, Body = void>(
@@ -47,13 +47,20 @@ export class InMemoryApiServer {
       .map(({ body }) => body);
   }
 
+  listRequestTokens(route: Route): (string | undefined)[] {
+    return this.receivedRequests
+      .filter((request) => request.route === route)
+      .map(({ token }) => token);
+  }
+
   readonly adapter: AxiosAdapter = async (config) => {
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
+    const token = config.headers.Authorization?.toString().replace('Bearer ', '');
     const response = { config, headers: {}, statusText: '' };
     try {
       const requestLine = `${config.method?.toUpperCase()} ${config.url}`;
-      const data = await this.dispatchRequest(requestLine, config.params as object, body);
+      const data = await this.dispatchRequest(requestLine, config.params as object, body, token);
       return { ...response, status: 200, data: JSON.stringify(data) };
     } catch (error) {
       if (!(error instanceof ApiFailure)) throw error;
@@ -65,11 +72,16 @@ export class InMemoryApiServer {
     }
   };
 
-  private dispatchRequest(requestLine: string, query: object, body: unknown): unknown {
+  private dispatchRequest(
+    requestLine: string,
+    query: object,
+    body: unknown,
+    token?: string,
+  ): unknown {
     for (const [route, handler] of this.handlers) {
       const match = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(requestLine);
       if (!match) continue;
-      this.receivedRequests.push({ route, body });
+      this.receivedRequests.push({ route, body, token });
       return handler({ params: { ...query, ...match.groups }, body: body as never });
     }
     throw new ApiFailure(405, { code: 'invalidInput' });

@@ -1,9 +1,24 @@
+import type { Page } from '@playwright/test';
+
 import { getAccount } from '@/api/generated/account';
 import { getPhone } from '@/api/generated/phones';
 
-import { addMember } from '../support/api';
+import { API_URL } from '../support/addresses';
+import { addMember, type TestAccount } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { getVisibleText, pressButton } from '../support/navigation';
+
+async function signOut(page: Page) {
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await expect(getVisibleText(page, 'Welcome back')).toBeVisible();
+}
+
+async function expectSessionRevoked({ requestOptions }: TestAccount) {
+  await expect(() =>
+    expect(getAccount(requestOptions)).rejects.toMatchObject({ status: 401 }),
+  ).toPass();
+}
 
 test('deleting an account transfers its phone to the chosen caregiver', async ({
   owner,
@@ -28,11 +43,22 @@ test('signing out revokes the session', async ({ owner, openApp }) => {
   const page = await openApp(owner);
   await pressButton(page, 'Your profile');
 
-  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
-  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await signOut(page);
 
-  await expect(getVisibleText(page, 'Welcome back')).toBeVisible();
-  await expect(getAccount(owner.requestOptions)).rejects.toMatchObject({ status: 401 });
+  await expectSessionRevoked(owner);
+});
+
+test('an offline sign-out revokes the session after a restart', async ({ owner, openApp }) => {
+  const page = await openApp(owner);
+  await pressButton(page, 'Your profile');
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await signOut(page);
+  await page.goto('about:blank');
+
+  await page.unrouteAll();
+  await page.goto('/');
+
+  await expectSessionRevoked(owner);
 });
 
 test('choosing Portuguese changes the language of the app and the account', async ({

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { StatusBar } from 'expo-status-bar';
 
 import { RealtimeProvider } from '@/providers/RealtimeProvider';
+import { useTokenRevocation } from '@/queries/logout';
 import { useAccountId } from '@/stores/session';
 import { useTheme } from '@/styles/theme';
 
@@ -12,6 +13,7 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 export function RootNavigator() {
   const { colors, scheme } = useTheme();
   const isSignedIn = useAccountId() !== undefined;
+  useTokenRevocation();
   const theme: Theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',

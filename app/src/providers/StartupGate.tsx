@@ -6,6 +6,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { i18n, LANGUAGE_TAGS } from '@/localization/i18n';
 import { getLanguage } from '@/localization/locale';
 import { useServices } from '@/services';
+import type { TokenStorage } from '@/services/tokenStorage';
 import { usePreferencesStore } from '@/stores/preferences';
 import { setSession, useSessionStore } from '@/stores/session';
 import { fontAssets } from '@/styles/typography';
@@ -35,13 +36,22 @@ function useStoredState(): boolean {
 
   useEffect(() => {
     void Promise.allSettled([
-      tokenStorage.loadSession().then(setSession),
+      restoreSession(tokenStorage),
       usePreferencesStore.persist.rehydrate(),
     ]).then(() => setIsRestored(true));
     return useSessionStore.subscribe(({ session }) => void tokenStorage.saveSession(session));
   }, [tokenStorage]);
 
   return isRestored;
+}
+
+async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
+  const [session, tokensToRevoke] = await Promise.all([
+    tokenStorage.loadSession(),
+    tokenStorage.loadTokensToRevoke().catch((): string[] => []),
+  ]);
+  // The app may have been killed during a sign-out, before it deleted the session.
+  setSession(session && tokensToRevoke.includes(session.token) ? null : session);
 }
 
 function useSystemThemeSync(): void {

@@ -10,7 +10,7 @@ export function connectHttpClient(apiUrl: string): () => void {
   httpClient.defaults.baseURL = apiUrl;
 
   httpClient.interceptors.request.use((config) => {
-    config.headers.Authorization = getAuthorizationHeader();
+    config.headers.Authorization ??= getAuthorizationHeader();
     return config;
   });
 

@@ -2,8 +2,6 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   logIn,
-  logOut,
-  logOutEverywhere,
   refreshSession,
   registerAccount,
   requestCode,
@@ -51,20 +49,6 @@ export function useRequestCode() {
     mutationFn: (email: string) => requestCode({ email, language: getLanguage() }),
     meta: { hasInlineErrors: true },
   });
-}
-
-/** This device forgets the session even if the server cannot be told. */
-export function useLogOut() {
-  return useMutation({
-    mutationFn: () => logOut(),
-    onSettled: () => setSession(null),
-    meta: { hasInlineErrors: true },
-  });
-}
-
-/** A failure keeps the session, since the account's other devices are still signed in. */
-export function useLogOutEverywhere() {
-  return useMutation({ mutationFn: () => logOutEverywhere(), onSuccess: () => setSession(null) });
 }
 
 /** Renews the token at launch and twice a day, so that a session in use never expires. */

@@ -17,6 +17,7 @@ import { ACCOUNT_ID } from '../resources/account';
 /** By default: signed in, every permission granted, every confirmation accepted. */
 export function createFakeServices(socket: FakeSocketServer) {
   let storedSession: Session | null = { token: 'stored-token', accountId: ACCOUNT_ID };
+  let tokensToRevoke: string[] = [];
   const grantPermission = async (_name: PermissionName): Promise<PermissionStatus> => 'granted';
 
   return {
@@ -49,6 +50,10 @@ export function createFakeServices(socket: FakeSocketServer) {
       saveSession: async (session) => {
         storedSession = session;
       },
+      loadTokensToRevoke: jest.fn(async () => tokensToRevoke),
+      saveTokensToRevoke: jest.fn(async (tokens: string[]) => {
+        tokensToRevoke = tokens;
+      }),
     },
     videoCalling: createFakeVideoCalling(),
   } satisfies Services;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { useConfirmation } from '@/hooks/useConfirmation';
-import { useLogOut, useLogOutEverywhere } from '@/queries/auth';
+import { useLogOut, useLogOutEverywhere } from '@/queries/logout';
 
 export function SignOutRow() {
   const { t } = useTranslation();
