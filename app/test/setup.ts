@@ -3,6 +3,8 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { trackQueryTimeouts } from './queryTimers';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -40,3 +42,6 @@ beforeEach(async () => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await AsyncStorage.clear();
 });
+
+const clearQueryTimeouts = trackQueryTimeouts();
+afterEach(clearQueryTimeouts);
