@@ -15,6 +15,7 @@ const TOKEN_STORAGE_KEY = 'pushToken';
 
 const pressListeners = new Set<(data: unknown) => void>();
 let bannerRoot: Root | undefined;
+let bannerPhoneId: string | undefined;
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Imitates a phone: the newest notification covers the top of the screen for a few seconds. */
@@ -25,6 +26,7 @@ export const browserNotifications: Notifications = {
     if ((await browserPermissions.getStatus('notifications')) !== 'granted') return;
     bannerRoot ??= createBannerRoot();
     bannerRoot.render(<NotificationBanner {...notification} />);
+    bannerPhoneId = notification.data.phoneId;
     clearTimeout(dismissTimer);
     dismissTimer = setTimeout(dismissBanner, BANNER_DURATION_MS);
   },
@@ -40,6 +42,13 @@ export const browserNotifications: Notifications = {
   subscribeToPresses(listener) {
     pressListeners.add(listener);
     return () => void pressListeners.delete(listener);
+  },
+
+  dismissAllNotifications: () => Promise.resolve(dismissBanner()),
+
+  dismissPhoneNotifications(phoneId) {
+    if (phoneId === bannerPhoneId) dismissBanner();
+    return Promise.resolve();
   },
 
   unregisterDevice() {

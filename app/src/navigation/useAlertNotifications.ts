@@ -9,7 +9,6 @@ import { useMarkAlertRead } from '@/queries/alerts';
 import { usePushTokenRegistration } from '@/queries/notifications';
 import { ALERT_ROUTES } from '@/screens/alerts/alertRoutes';
 import { useServices } from '@/services';
-import { useSessionStore } from '@/stores/session';
 
 import { navigationRef } from './navigationRef';
 
@@ -27,7 +26,6 @@ export function useAlertNotifications(): void {
   usePushTokenRegistration();
   useLocalNotifications();
   useNotificationNavigation();
-  useSignOutCleanup();
 }
 
 /** Android shows its permission prompt only once a channel exists, so this runs at sign-in. */
@@ -77,13 +75,4 @@ function useNotificationNavigation(): void {
       }
     });
   }, [notifications, markAlertRead]);
-}
-
-function useSignOutCleanup(): void {
-  const { notifications } = useServices();
-  useEffect(() => {
-    return useSessionStore.subscribe(({ session }) => {
-      if (!session) void notifications.unregisterDevice();
-    });
-  }, [notifications]);
 }

@@ -8,6 +8,7 @@ import { clearPersistedCache, createPersistOptions } from '@/queries/persistence
 import { createQueryClient } from '@/queries/queryClient';
 import { useAccountId } from '@/stores/session';
 
+import { useNotificationCleanup } from './useNotificationCleanup';
 import { usePrivateFileCleanup } from './usePrivateFileCleanup';
 
 /** Gives each account its own cache, and deletes it when the account signs out. */
@@ -40,6 +41,7 @@ function AccountCache({ accountId, children }: PropsWithChildren<{ accountId: st
 /** The first frame then shows cached data, not a skeleton. */
 function RestoredCacheGate({ children }: PropsWithChildren) {
   usePrivateFileCleanup();
+  useNotificationCleanup();
   return useIsRestoring() ? null : children;
 }
 

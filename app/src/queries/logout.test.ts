@@ -109,3 +109,21 @@ test('a 401 for a queued token dequeues it and keeps the newer session', async (
   await waitUntilQueueEmpty(app);
   expect(await app.services.tokenStorage.loadSession()).not.toBeNull();
 });
+
+test('a revocation dismisses the notifications that arrived since the sign-out', async () => {
+  const { services, renderApp } = await createAppWithQueuedTokens('old-token');
+  await services.tokenStorage.saveSession(null);
+
+  await renderApp();
+
+  await waitFor(() => expect(services.notifications.dismissAllNotifications).toHaveBeenCalled());
+});
+
+test("a revocation keeps a newer session's notifications", async () => {
+  const app = await createAppWithQueuedTokens('old-token');
+
+  await app.renderApp();
+
+  await waitUntilQueueEmpty(app);
+  expect(app.services.notifications.dismissAllNotifications).not.toHaveBeenCalled();
+});

@@ -31,12 +31,14 @@ export function useLogOutEverywhere() {
  * It runs once per query client: at launch, and after each sign-in and sign-out.
  */
 export function useTokenRevocation(): void {
-  const { tokenStorage } = useServices();
+  const { notifications, tokenStorage } = useServices();
 
   async function revokeQueuedTokens() {
     for (const token of await tokenStorage.loadTokensToRevoke()) {
       await revokeToken(token);
       await dequeueToken(tokenStorage, token);
+      // Pushes may have arrived since the sign-out. Those of a newer session must stay.
+      if (!getSession()) await notifications.dismissAllNotifications();
     }
   }
 

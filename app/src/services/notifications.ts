@@ -24,6 +24,13 @@ export interface Notifications {
    * launched the app. Returns the function that unsubscribes.
    */
   subscribeToPresses(listener: (data: unknown) => void): () => void;
+  /** Never rejects. */
+  dismissAllNotifications(): Promise<void>;
+  /**
+   * Dismisses those whose data names `phoneId`. Android does not expose the data of a push that
+   * FCM displayed while the app was in the background, so such a push stays. Never rejects.
+   */
+  dismissPhoneNotifications(phoneId: string): Promise<void>;
   /** Dismisses the delivered notifications and invalidates the push token. Never rejects. */
   unregisterDevice(): Promise<void>;
 }

@@ -22,6 +22,8 @@ export function createFakeNotifications() {
       launchPresses.splice(0).forEach((data) => listener(data));
       return () => (pressListener = undefined);
     },
+    dismissAllNotifications: jest.fn(async () => undefined),
+    dismissPhoneNotifications: jest.fn(async (_phoneId: string) => undefined),
     unregisterDevice: jest.fn(async () => undefined),
   } satisfies Notifications;
 

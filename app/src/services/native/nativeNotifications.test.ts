@@ -8,8 +8,10 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -19,6 +21,17 @@ jest.mock('expo-notifications', () => ({
 const expoNotifications = jest.mocked(ExpoNotifications);
 const CHANNEL_NAMES = { emergency: 'Emergency calls', alerts: 'Other alerts' };
 const DATA = { kind: 'emergency', alertId: 'alert-1', phoneId: 'phone-1' };
+const REQUESTS_WITH_DATA: [string, object][] = [
+  ['a local notification', { content: { data: DATA }, trigger: null }],
+  ['an FCM push', { content: { data: DATA }, trigger: { type: 'push' } }],
+  ['an APNs push', { content: { data: null }, trigger: { type: 'push', payload: DATA } }],
+];
+
+function setPresentedRequest(request: object) {
+  expoNotifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { ...request, identifier: 'delivery-1' } } as ExpoNotifications.Notification,
+  ]);
+}
 
 function setLaunchRequest(request: object) {
   expoNotifications.getLastNotificationResponse.mockReturnValue({
@@ -75,11 +88,7 @@ test('the push token is null in a build without FCM', async () => {
   expect(await nativeNotifications.getPushToken()).toBeNull();
 });
 
-test.each([
-  ['a local notification', { content: { data: DATA }, trigger: null }],
-  ['an FCM push', { content: { data: DATA }, trigger: { type: 'push' } }],
-  ['an APNs push', { content: { data: null }, trigger: { type: 'push', payload: DATA } }],
-])('reports the data of %s that launched the app', (_name, request) => {
+test.each(REQUESTS_WITH_DATA)('reports the data of %s that launched the app', (_name, request) => {
   const listener = jest.fn();
   setLaunchRequest(request);
 
@@ -104,4 +113,23 @@ test('unregistering dismisses notifications in a build without FCM', async () =>
   await nativeNotifications.unregisterDevice();
 
   expect(expoNotifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+});
+
+test.each(REQUESTS_WITH_DATA)('%s is dismissed by its phoneId', async (_name, request) => {
+  setPresentedRequest(request);
+
+  await nativeNotifications.dismissPhoneNotifications(DATA.phoneId);
+
+  expect(expoNotifications.dismissNotificationAsync).toHaveBeenCalledWith('delivery-1');
+});
+
+test.each([
+  ['another phoneId', { ...DATA, phoneId: 'phone-2' }],
+  ['no phoneId', { 'android.title': 'Title' }],
+])('a notification with %s is not dismissed', async (_name, data) => {
+  setPresentedRequest({ content: { data }, trigger: null });
+
+  await nativeNotifications.dismissPhoneNotifications(DATA.phoneId);
+
+  expect(expoNotifications.dismissNotificationAsync).not.toHaveBeenCalled();
 });

@@ -68,6 +68,18 @@ export const nativeNotifications: Notifications = {
     return () => subscription.remove();
   },
 
+  dismissAllNotifications: () =>
+    ExpoNotifications.dismissAllNotificationsAsync().catch(() => undefined),
+
+  async dismissPhoneNotifications(phoneId) {
+    const presented = await ExpoNotifications.getPresentedNotificationsAsync().catch(() => []);
+    await Promise.allSettled(
+      presented
+        .filter(({ request }) => getNotificationData(request).phoneId === phoneId)
+        .map(({ request }) => ExpoNotifications.dismissNotificationAsync(request.identifier)),
+    );
+  },
+
   async unregisterDevice() {
     await Promise.allSettled([
       ExpoNotifications.dismissAllNotificationsAsync(),
