@@ -1,15 +1,23 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, useLocales, type Locale } from 'expo-localization';
 
 import { Language } from '@/api/types';
-import { usePreferencesStore } from '@/stores/preferences';
+import { usePreferencesStore, type Preferences } from '@/stores/preferences';
 
 import { LANGUAGE_TAGS } from './i18n';
 
-/** The chosen language, or else the first supported one among the system's. */
 export function getLanguage(): Language {
-  const preference = usePreferencesStore.getState().language;
+  return resolveLanguage(usePreferencesStore.getState().language, getLocales());
+}
+
+export function useLanguage(): Language {
+  const preference = usePreferencesStore((state) => state.language);
+  return resolveLanguage(preference, useLocales());
+}
+
+/** The chosen language, or else the first supported one among the system's. */
+function resolveLanguage(preference: Preferences['language'], systemLocales: Locale[]): Language {
   if (preference !== 'system') return preference;
-  const languageCodes = getLocales().map((locale) => locale.languageCode ?? '');
+  const languageCodes = systemLocales.map((locale) => locale.languageCode ?? '');
   return languageCodes.find((code): code is Language => code in Language) ?? Language.en;
 }
 

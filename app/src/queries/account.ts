@@ -1,16 +1,17 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
 
 import { deleteAccount, getAccount, updateAccount } from '@/api/generated/account';
 import { changePassword } from '@/api/generated/auth';
 import { updateMember } from '@/api/generated/members';
 import { deletePhone } from '@/api/generated/pairing';
 import type { AccountUpdateRequest, PasswordChangeRequest } from '@/api/types';
-import { getLanguage } from '@/localization/locale';
-import { usePreferencesStore } from '@/stores/preferences';
+import { useLanguage } from '@/localization/locale';
 import { setSession } from '@/stores/session';
 
 import { queryKeys } from './keys';
+import { useRetriedTask } from './retriedTask';
+
+const LANGUAGE_RETRY_INTERVAL_MS = 30_000;
 
 /** What happens to each phone of which the account is the last owner. */
 export interface AccountDeletionPlan {
@@ -66,17 +67,22 @@ export function useDeleteAccount() {
   });
 }
 
-/** Keeps the language of e-mails and notifications the same as the app's. */
+/**
+ * Saves the app's language as the account's, in which the server writes alerts and place names.
+ * It does not react to a change of the account's language, or two devices would keep reverting it.
+ */
 export function useAccountLanguageSync(): void {
-  const preference = usePreferencesStore((state) => state.language);
-  const accountLanguage = useAccount().data?.language;
-  const { mutate: saveAccount } = useUpdateAccount({ hasInlineErrors: true });
-  const isAccountLoaded = accountLanguage !== undefined;
-  const saveLanguage = useEffectEvent(() => {
-    if (accountLanguage !== getLanguage()) saveAccount({ language: getLanguage() });
+  const language = useLanguage();
+  const { mutateAsync: saveAccount } = useUpdateAccount({ hasInlineErrors: true });
+
+  async function saveLanguage() {
+    const account = await getAccount();
+    if (account.language !== language) await saveAccount({ language });
+  }
+
+  useRetriedTask({
+    taskKey: ['accountLanguageSync', language],
+    runTask: saveLanguage,
+    retryIntervalMs: LANGUAGE_RETRY_INTERVAL_MS,
   });
-  // Not on each change of the account's language, or two devices would keep reverting it.
-  useEffect(() => {
-    if (isAccountLoaded) saveLanguage();
-  }, [preference, isAccountLoaded]);
 }

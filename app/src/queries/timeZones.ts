@@ -2,12 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listTimeZones } from '@/api/generated/pairing';
 
+import { useAccount } from './account';
 import { queryKeys } from './keys';
 
-/** Fetched once and dropped when unused: the list is long, and in the account's language. */
+/** The list is long, so it is fetched once per account language and dropped when unused. */
 export function useTimeZones() {
+  const accountLanguage = useAccount().data?.language;
   return useQuery({
-    queryKey: queryKeys.timeZones,
+    queryKey: [...queryKeys.timeZones, { accountLanguage }],
     queryFn: async () => (await listTimeZones()).items,
     staleTime: 'static',
     refetchInterval: false,

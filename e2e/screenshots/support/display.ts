@@ -73,7 +73,10 @@ export async function switchScheme(page: Page, colorScheme: 'light' | 'dark'): P
   await waitUntilRendered(page);
 }
 
-/** Changes the system's language. The account's is kept, because other tests share the account. */
+/**
+ * Changes the system's language. The account's is kept, because other tests share the account,
+ * so text that the server localizes, such as the time zone list, stays English.
+ */
 export async function switchLanguage(page: Page, languageTag: string): Promise<void> {
   await page.route(`${API_URL}/account`, async (route) => {
     if (route.request().method() !== 'PUT') await route.fallback();
