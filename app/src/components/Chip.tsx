@@ -11,6 +11,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox';
   accessibilityLabel?: string;
   grow?: boolean;
+  disabled?: boolean;
 }
 
 export function Chip({
@@ -20,6 +21,7 @@ export function Chip({
   role = 'radio',
   accessibilityLabel,
   grow,
+  disabled,
 }: ChipProps) {
   const styles = useStyles();
   return (
@@ -27,6 +29,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
+      disabled={disabled}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, grow && styles.grow]}
     >

@@ -5,6 +5,7 @@ interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: { value: Value; label: string }[];
   value: Value;
+  disabled?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -12,6 +13,7 @@ export function SegmentedControl<Value extends string | number>({
   accessibilityLabel,
   options,
   value,
+  disabled,
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
@@ -22,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
           grow
           label={option.label}
           isSelected={option.value === value}
+          disabled={disabled}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,32 +6,23 @@ import { Button } from '@/components/Button';
 import { FieldError } from '@/components/forms/FieldError';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useCurrentPhone } from '@/providers/PhoneScope';
-import { useUploadMedia } from '@/queries/media';
 import { PermissionBanner } from '@/screens/common/PermissionBanner';
 import { UploadStatus } from '@/screens/common/UploadStatus';
 
 import { ClipPlayer } from './ClipPlayer';
 import { RecordingMeter } from './RecordingMeter';
-import type { ReminderValues } from './reminderValues';
+import type { ClipField } from './useClipField';
 import { useClipRecorder } from './useClipRecorder';
 
-export interface RecordingFieldProps {
-  control: Control<ReminderValues>;
-  /** The duration of the clip that the reminder was saved with. */
-  storedDurationSec: number | null;
+interface RecordingFieldProps {
+  clip: ClipField;
   onRecordingChange: (isRecording: boolean) => void;
 }
 
-/** Uploads a clip as soon as it is recorded. The value of `audioUrl` is its media URL. */
-export function RecordingField({
-  control,
-  storedDurationSec,
-  onRecordingChange,
-}: RecordingFieldProps) {
+/** Uploads a clip as soon as it is recorded. */
+export function RecordingField({ clip, onRecordingChange }: RecordingFieldProps) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'audioUrl' });
-  const { upload, progress } = useUploadMedia(useCurrentPhone().id);
+  const { upload, progress, uploadClip } = clip;
   const recorder = useClipRecorder(uploadClip);
   const isRecording = recorder.phase !== 'idle';
 
@@ -41,12 +31,6 @@ export function RecordingField({
     return () => onRecordingChange(false);
   }, [isRecording, onRecordingChange]);
 
-  function uploadClip(uri: string) {
-    // Saving after a failed upload must not keep the clip that the user meant to replace.
-    field.onChange(null);
-    upload.mutate(uri, { onSuccess: ({ url }) => field.onChange(url) });
-  }
-
   function renderClipState() {
     if (recorder.phase === 'recording' || recorder.phase === 'stopping') {
       return <RecordingMeter durationSec={recorder.durationSec} levelsDb={recorder.levelsDb} />;
@@ -54,9 +38,8 @@ export function RecordingField({
     if (upload.isPending || upload.isError) {
       return <UploadStatus upload={upload} progress={progress} onRetry={uploadClip} />;
     }
-    if (field.value !== null && !isRecording) {
-      const durationSec = upload.data?.durationSec ?? storedDurationSec ?? 0;
-      return <ClipPlayer url={field.value} durationSec={durationSec} />;
+    if (clip.url !== null && !isRecording) {
+      return <ClipPlayer url={clip.url} durationSec={clip.durationSec} />;
     }
     return <Text color="textMuted">{t('reminders.recordHint')}</Text>;
   }
@@ -64,7 +47,7 @@ export function RecordingField({
   const errorMessages = {
     empty: t('errors.audioEmpty'),
     unavailable: t('reminders.recordFailed'),
-    permissionRefused: fieldState.error?.message,
+    permissionRefused: clip.errorMessage,
   };
 
   return (
@@ -74,7 +57,7 @@ export function RecordingField({
       </Column>
       {recorder.failure === 'permissionRefused' && <PermissionBanner name="microphone" />}
       <FieldError
-        message={recorder.failure ? errorMessages[recorder.failure] : fieldState.error?.message}
+        message={recorder.failure ? errorMessages[recorder.failure] : clip.errorMessage}
       />
       {recorder.phase === 'recording' ? (
         <Button
@@ -87,7 +70,7 @@ export function RecordingField({
         <Button
           variant="outlined"
           icon="mic"
-          label={t(field.value === null ? 'reminders.record' : 'reminders.recordAgain')}
+          label={t(clip.url === null ? 'reminders.record' : 'reminders.recordAgain')}
           isLoading={isRecording}
           disabled={upload.isPending}
           onPress={() => void recorder.startRecording()}

@@ -70,6 +70,7 @@ export function ReminderForm({ type, reminder }: ReminderFormProps) {
       <SoundFields
         control={control}
         storedDurationSec={reminder?.audioDurationSec ?? null}
+        isRecording={isRecording}
         onRecordingChange={setIsRecording}
       />
       {reminder && (

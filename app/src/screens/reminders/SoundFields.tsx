@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AudioSource, ReminderMode } from '@/api/types';
@@ -8,13 +8,30 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Column } from '@/components/Stack';
 import { spacing } from '@/styles/metrics';
 
-import { RecordingField, type RecordingFieldProps } from './RecordingField';
+import { RecordingField } from './RecordingField';
+import type { ReminderValues } from './reminderValues';
 import { SpeechPreview } from './SpeechPreview';
+import { useClipField } from './useClipField';
 
-export function SoundFields({ control, ...recordingProps }: RecordingFieldProps) {
+interface SoundFieldsProps {
+  control: Control<ReminderValues>;
+  /** The duration of the clip that the reminder was saved with. */
+  storedDurationSec: number | null;
+  isRecording: boolean;
+  onRecordingChange: (isRecording: boolean) => void;
+}
+
+export function SoundFields({
+  control,
+  storedDurationSec,
+  isRecording,
+  onRecordingChange,
+}: SoundFieldsProps) {
   const { t } = useTranslation();
   const { field: mode } = useController({ control, name: 'mode' });
   const { field: source } = useController({ control, name: 'audioSource' });
+  // Held here, so that an upload outlives a choice that unmounts `RecordingField`.
+  const clip = useClipField(control, storedDurationSec);
   return (
     <ListGroup title={t('reminders.onThePhone')}>
       {Object.values(ReminderMode).map((value) => (
@@ -23,6 +40,7 @@ export function SoundFields({ control, ...recordingProps }: RecordingFieldProps)
           title={t(`reminders.mode.${value}.title`)}
           detail={t(`reminders.mode.${value}.detail`)}
           isSelected={mode.value === value}
+          disabled={isRecording}
           onPress={() => mode.onChange(value)}
         />
       ))}
@@ -35,10 +53,11 @@ export function SoundFields({ control, ...recordingProps }: RecordingFieldProps)
               label: t(`reminders.source.${value}`),
             }))}
             value={source.value}
+            disabled={isRecording}
             onChange={source.onChange}
           />
           {source.value === 'recording' ? (
-            <RecordingField control={control} {...recordingProps} />
+            <RecordingField clip={clip} onRecordingChange={onRecordingChange} />
           ) : (
             <SpeechPreview control={control} />
           )}

@@ -32,6 +32,10 @@ async function renderAudioForm(overrides: Partial<ReminderResponse> = {}) {
   return { ...app, reminder, recorder: app.services.audio.recorder };
 }
 
+async function selectOption(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
 describe('the list', () => {
   test('a reminder that is switched off moves to Off', async () => {
     await renderList([buildReminder()]);
@@ -102,6 +106,29 @@ describe('the form', () => {
     expect(screen.getByRole('button', { name: 'Save reminder' })).toBeDisabled();
   });
 
+  test.each([/Note only/, /Read aloud/])('%s cannot be chosen while recording', async (name) => {
+    await renderAudioForm();
+
+    await pressButton('Record again');
+
+    expect(screen.getByRole('radio', { name })).toBeDisabled();
+  });
+
+  test('a clip whose upload finishes while Read aloud is chosen is kept', async () => {
+    const { api } = await renderAudioForm();
+    let finishUpload!: (clip: MediaResponse) => void;
+    const response = new Promise<MediaResponse>((resolve) => (finishUpload = resolve));
+    api.handleRoute(UPLOAD_ROUTE, () => response);
+    await pressButton('Record again');
+    await pressButton('Stop recording');
+
+    await selectOption('Read aloud');
+    await act(async () => finishUpload(UPLOADED_CLIP));
+    await selectOption('Your voice');
+
+    expect(await screen.findByText('0:06')).toBeVisible();
+  });
+
   test('a failed upload is retried without recording again', async () => {
     const { api, reminder } = await renderAudioForm();
     api.failRoute(UPLOAD_ROUTE, 429, { code: 'rateLimited' });
@@ -170,7 +197,7 @@ describe('the form', () => {
     await screen.findByText('Record a message, or choose Read aloud');
     serveReminders(api, [reminder]);
 
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Read aloud' })));
+    await selectOption('Read aloud');
     await pressButton('Save reminder');
 
     await waitFor(() => expect(reminder.audioSource).toBe('speech'));
