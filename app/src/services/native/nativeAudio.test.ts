@@ -1,5 +1,6 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { nativeAudio } from './nativeAudio';
 
@@ -29,6 +30,10 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => undefined),
   useAudioRecorder: () => mockRecorder,
 }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -41,6 +46,23 @@ test('each recording is prepared as a new metered .m4a file', async () => {
     expect.objectContaining({ extension: '.m4a', isMeteringEnabled: true }),
   );
   expect(await result.current.stopRecording()).toBe('file:///clip.m4a');
+});
+
+test('starting a recording keeps the screen on', async () => {
+  const { result } = renderHook(() => nativeAudio.useRecorder());
+
+  await result.current.startRecording();
+
+  expect(activateKeepAwakeAsync).toHaveBeenCalledWith('recording');
+});
+
+test('stopping a recording lets the screen turn off', async () => {
+  const { result } = renderHook(() => nativeAudio.useRecorder());
+  await result.current.startRecording();
+
+  await result.current.stopRecording();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith('recording');
 });
 
 test('a status without metering is silent', () => {

@@ -8,6 +8,7 @@ import {
 import { useEffect } from 'react';
 
 import type { Audio, Recorder } from '../audio';
+import { setKeepAwake } from './keepAwake';
 
 const SILENCE_DB = -160;
 
@@ -49,7 +50,7 @@ export const nativeAudio: Audio = {
 
 function useRecorder(): Recorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
-  useEffect(() => () => void configureSession({ allowsRecording: false }), []);
+  useEffect(() => () => void endRecordingSession(), []);
 
   return {
     async startRecording() {
@@ -57,10 +58,12 @@ function useRecorder(): Recorder {
       // Without options, iOS would overwrite the file of the previous clip.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
+      // The screen timeout can be shorter than a clip, and a locked screen ends the recording.
+      setKeepAwake('recording', true);
     },
     async stopRecording() {
       await recorder.stop();
-      await configureSession({ allowsRecording: false });
+      await endRecordingSession();
       return recorder.uri;
     },
     getStatus() {
@@ -68,6 +71,11 @@ function useRecorder(): Recorder {
       return { durationSec: durationMillis / 1000, levelDb: metering ?? SILENCE_DB };
     },
   };
+}
+
+function endRecordingSession(): Promise<void> {
+  setKeepAwake('recording', false);
+  return configureSession({ allowsRecording: false });
 }
 
 function configureSession({ allowsRecording }: { allowsRecording: boolean }): Promise<void> {

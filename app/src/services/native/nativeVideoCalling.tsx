@@ -1,4 +1,3 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { PermissionsAndroid, Platform, StyleSheet, View } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import { mediaDevices, RTCPeerConnection, RTCView, type MediaStream } from 'react-native-webrtc';
@@ -12,9 +11,9 @@ import type {
   VideoCalling,
   VideoViewProps,
 } from '../videoCalling';
+import { setKeepAwake } from './keepAwake';
 
 const ANDROID_12_API_LEVEL = 31;
-const KEEP_AWAKE_TAG = 'videoCall';
 const VIDEO_FORMAT = { width: 1280, height: 720, frameRate: 30 };
 
 export const nativeVideoCalling: VideoCalling = {
@@ -28,11 +27,10 @@ export const nativeVideoCalling: VideoCalling = {
 
   enterCallMode() {
     InCallManager.start({ media: 'video' });
-    // Both keep-awake calls reject on Android once the activity is destroyed.
-    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
+    setKeepAwake('videoCall', true);
     return () => {
       InCallManager.stop();
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
+      setKeepAwake('videoCall', false);
     };
   },
 
