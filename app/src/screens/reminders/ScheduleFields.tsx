@@ -57,6 +57,14 @@ function DateField({ control, time }: FieldProps & { time: string }) {
   const { t } = useTranslation();
   const phoneClock = toWallClock(useNow(), useCurrentPhone().utcOffsetMin);
   const { field, fieldState } = useController({ control, name: 'date' });
+  const { field: active } = useController({ control, name: 'active' });
+
+  // The server deactivates a one-off reminder once its date has passed.
+  function selectDate(date: string) {
+    field.onChange(date);
+    active.onChange(true);
+  }
+
   return (
     <Column style={fieldState.invalid && styles.invalidRow}>
       <DateTimeRow
@@ -64,7 +72,7 @@ function DateField({ control, time }: FieldProps & { time: string }) {
         icon="event"
         title={t('reminders.date')}
         value={field.value ?? getNextDate(time, phoneClock)}
-        onChange={field.onChange}
+        onChange={selectDate}
       />
       <FieldError message={fieldState.error?.message} />
     </Column>

@@ -203,6 +203,22 @@ describe('the form', () => {
     await waitFor(() => expect(reminder.audioSource).toBe('speech'));
   });
 
+  test('a new date switches an expired one-off reminder on', async () => {
+    const { reminder } = await renderAudioForm({
+      repeat: 'none',
+      date: '2026-01-05',
+      active: false,
+    });
+    await pressButton(/^Date/);
+
+    await act(async () =>
+      fireEvent.changeText(screen.getByDisplayValue('2026-01-05'), '2099-01-05'),
+    );
+    await pressButton('Save reminder');
+
+    await waitFor(() => expect(reminder).toMatchObject({ date: '2099-01-05', active: true }));
+  });
+
   test('a conflict keeps the chosen weekdays', async () => {
     const { reminder } = await renderAudioForm({ repeat: 'weekdays', weekdays: [1, 3] });
     await act(async () => fireEvent.press(screen.getByRole('checkbox', { name: 'Wednesday' })));
