@@ -24,14 +24,14 @@ test('Undo restores the previous value of a setting', async ({ owner, phone, ope
   expect(await getSettings(phone.id, owner.requestOptions)).toMatchObject({ ringVolume: 7 });
 });
 
-test('Undo is refused for a setting that was changed since', async ({ owner, phone, openApp }) => {
+test('Undo is withdrawn once the setting is changed again', async ({ owner, phone, openApp }) => {
   await saveRingVolume(owner, phone.id, 3);
-  await saveRingVolume(owner, phone.id, 9);
   const page = await openApp(owner);
   await openDashboard(page, 'Recent changes');
+  const undoButton = page.getByRole('button', { name: /^Undo.*from 7 to 3/ });
+  await expect(undoButton).toBeVisible();
 
-  await pressButton(page, 'Undo: Maya changed ring volume from 7 to 3');
+  await saveRingVolume(owner, phone.id, 9);
 
-  await expect(getVisibleText(page, 'That setting has been changed since')).toBeVisible();
-  expect(await getSettings(phone.id, owner.requestOptions)).toMatchObject({ ringVolume: 9 });
+  await expect(undoButton).toBeHidden();
 });

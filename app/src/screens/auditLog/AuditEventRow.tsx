@@ -13,7 +13,7 @@ import { toWallClock } from '@/utils/wallClock';
 import { describeAuditEvent } from './describeAuditEvent';
 import { UndoButton } from './UndoButton';
 
-export function AuditEventRow({ event }: { event: AuditEventResponse }) {
+export function AuditEventRow({ event, canUndo }: { event: AuditEventResponse; canUndo: boolean }) {
   const { actor } = event;
   const sentences = describeAuditEvent(event);
   const isLargeText = useIsLargeText();
@@ -34,9 +34,7 @@ export function AuditEventRow({ event }: { event: AuditEventResponse }) {
           </Text>
         </Column>
       </Row>
-      {event.action === 'settingsUpdated' && (
-        <UndoButton auditEventId={event.id} description={sentences.join('. ')} />
-      )}
+      {canUndo && <UndoButton auditEventId={event.id} description={sentences.join('. ')} />}
     </Row>
   );
 }

@@ -40,6 +40,18 @@ test('only a settings change offers Undo', async () => {
   expect(await screen.findAllByRole('button', { name: /^Undo/ })).toHaveLength(1);
 });
 
+test('only the latest change of each setting offers Undo', async () => {
+  await renderAuditLog([
+    buildAuditEvent({ id: 'third', changes: [{ field: 'ringVolume', before: 3, after: 9 }] }),
+    buildAuditEvent({ id: 'second', changes: [{ field: 'ringVolume', before: 7, after: 3 }] }),
+    buildAuditEvent({ id: 'first', changes: [{ field: 'darkMode', before: false, after: true }] }),
+  ]);
+
+  expect(await screen.findByRole('button', { name: /^Undo.*from 3 to 9/ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Undo.*from 7 to 3/ })).toBeNull();
+  expect(screen.getByRole('button', { name: /^Undo.*Dark mode/ })).toBeVisible();
+});
+
 test('undoing a setting that was changed since says so', async () => {
   const { api } = await renderAuditLog([buildAuditEvent()]);
   api.failRoute('POST /phones/:phoneId/audit-events/:auditEventId/undo', 409, {

@@ -10,18 +10,20 @@ import { formatDay } from '@/utils/formatTime';
 import { toWallClock } from '@/utils/wallClock';
 
 import { AuditEventRow } from './AuditEventRow';
+import { findUndoableEventIds } from './undoableEvents';
 
 export function AuditLogScreen() {
   const { t } = useTranslation();
   const { id: phoneId, seniorName: name } = useCurrentPhone();
   const eventsQuery = useAuditEvents(phoneId);
   const today = toWallClock(useNow(60_000));
+  const undoableIds = findUndoableEventIds(eventsQuery.data ?? []);
   return (
     <ScreenFrame title={t('auditLog.title')} subtitle={name} query={eventsQuery}>
       <PagedSectionList
         query={eventsQuery}
         getSectionTitle={(event) => formatDay(toWallClock(event.createdAt), today)}
-        renderRow={(event) => <AuditEventRow event={event} />}
+        renderRow={(event) => <AuditEventRow event={event} canUndo={undoableIds.has(event.id)} />}
         emptyState={
           <EmptyState
             icon="manage-history"
