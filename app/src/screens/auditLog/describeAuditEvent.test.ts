@@ -83,6 +83,20 @@ test('an emergency edit has a sentence for each field', () => {
   ]);
 });
 
+test.each<[AuditAction, string, boolean, string]>([
+  ['contactUpdated', 'blocked', true, 'Maya blocked the contact Leo'],
+  ['contactUpdated', 'blocked', false, 'Maya unblocked the contact Leo'],
+  ['contactUpdated', 'videoAllowed', true, 'Maya edited the contact Leo'],
+  ['reminderUpdated', 'active', true, 'Maya turned on the reminder “Leo”'],
+  ['reminderUpdated', 'active', false, 'Maya turned off the reminder “Leo”'],
+])('%s with %s=%s reads "%s"', (action, field, after, expectedSentence) => {
+  const changes = [{ field, before: !after, after }];
+
+  expect(describeAuditEvent(buildAuditEvent({ action, subject: 'Leo', changes }))).toEqual([
+    expectedSentence,
+  ]);
+});
+
 test('a deleted account is named as a former member', () => {
   expect(describeAuditEvent(buildAuditEvent({ actor: null }))).toEqual([
     'A former member changed ring volume from 7 to 3',

@@ -1,4 +1,4 @@
-import type { AuditEventResponse, EmergencyMode, FieldChange } from '@/api/types';
+import type { AuditAction, AuditEventResponse, EmergencyMode, FieldChange } from '@/api/types';
 import { i18n } from '@/localization/i18n';
 
 import { describeSettingsChanges } from './describeSettingsChanges';
@@ -17,11 +17,26 @@ export function describeAuditEvent(event: AuditEventResponse): string[] {
   ];
 }
 
-function describeChanges({ action, changes }: AuditEventResponse, actor: string): string[] {
+function describeChanges(
+  { action, subject, changes }: AuditEventResponse,
+  actor: string,
+): string[] {
   if (action === 'settingsUpdated') return describeSettingsChanges(changes, actor);
   if (action === 'emergencyUpdated')
     return changes.flatMap((change) => describeEmergencyChange(change, actor));
-  return [];
+  return changes.flatMap((change) => {
+    const key = getItemChangeKey(action, change);
+    return key ? [i18n.t(`auditLog.changes.${key}`, { actor, subject })] : [];
+  });
+}
+
+/** The edits that decide whether a call or a reminder reaches the senior have their own wording. */
+function getItemChangeKey(action: AuditAction, { field, after }: FieldChange) {
+  if (action === 'contactUpdated' && field === 'blocked')
+    return after ? 'contactBlocked' : 'contactUnblocked';
+  if (action === 'reminderUpdated' && field === 'active')
+    return after ? 'reminderOn' : 'reminderOff';
+  return null;
 }
 
 function describeEmergencyChange({ field, before, after }: FieldChange, actor: string): string[] {

@@ -16,8 +16,12 @@ export const auditLog = {
     quietHoursOn: '{{actor}} turned on quiet hours, {{range}}',
     emergencyMode: '{{actor}} changed emergency calls from “{{before}}” to “{{after}}”',
     emergencyCap:
-      '{{actor}} changed the emergency calls always put through from {{before}} to {{after}} an hour',
+      '{{actor}} changed how many emergency calls an hour always go through, from {{before}} to {{after}}',
     emergencyRecipients: '{{actor}} changed who is told about emergency calls',
+    contactBlocked: '{{actor}} blocked the contact {{subject}}',
+    contactUnblocked: '{{actor}} unblocked the contact {{subject}}',
+    reminderOn: '{{actor}} turned on the reminder “{{subject}}”',
+    reminderOff: '{{actor}} turned off the reminder “{{subject}}”',
   },
   actions: {
     phonePaired: "{{actor}} paired {{subject}}'s phone",

@@ -18,6 +18,10 @@ export const auditLog: typeof en.auditLog = {
     emergencyCap:
       '{{actor}} alterou as chamadas de emergência que seguem sempre de {{before}} para {{after}} por hora',
     emergencyRecipients: '{{actor}} alterou quem é avisado das chamadas de emergência',
+    contactBlocked: '{{actor}} bloqueou o contacto {{subject}}',
+    contactUnblocked: '{{actor}} desbloqueou o contacto {{subject}}',
+    reminderOn: '{{actor}} ativou o lembrete «{{subject}}»',
+    reminderOff: '{{actor}} desativou o lembrete «{{subject}}»',
   },
   actions: {
     phonePaired: '{{actor}} emparelhou o telemóvel de {{subject}}',
