@@ -1,10 +1,10 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
 import type { ApiForm } from '@/hooks/useApiForm';
-import { useDiscardConfirmation } from '@/hooks/useConfirmation';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { UPLOAD_MUTATION_KEY } from '@/queries/media';
 
 import { Banner } from '../Banner';
@@ -60,15 +60,4 @@ export function FormScreen<Values extends FieldValues>({
     </>
   );
   return <Screen {...screen} footer={footer} />;
-}
-
-function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
-  const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
 }

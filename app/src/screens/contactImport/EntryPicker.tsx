@@ -12,6 +12,7 @@ import { SearchField } from '@/components/SearchField';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useScrollProps } from '@/components/useScrollProps';
+import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { useAddressBook } from '@/queries/addressBook';
 import { useContacts } from '@/queries/contacts';
@@ -40,6 +41,8 @@ export function EntryPicker({ onImport, ...header }: EntryPickerProps) {
   const freeSlotCount = contactList && contactList.maxCount - contactList.items.length - count;
   const isFull = freeSlotCount !== undefined && freeSlotCount <= 0;
   const emptyCause = entries.length === 0 ? 'emptyBook' : 'noMatch';
+
+  useUnsavedChangesGuard(count > 0);
 
   return (
     <ScreenFrame

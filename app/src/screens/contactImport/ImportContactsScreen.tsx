@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/Toast';
 import type { ScreenProps } from '@/navigation/types';
 import { useCurrentPhone } from '@/providers/PhoneScope';
 import { usePermission } from '@/queries/permissions';
@@ -12,6 +13,7 @@ import { EntryPicker } from './EntryPicker';
 import { ImportSummary } from './ImportSummary';
 import { PermissionPrompt } from './PermissionPrompt';
 import { useContactImport } from './useContactImport';
+import type { ImportCandidate } from './useImportSelection';
 
 export function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts'>) {
   const { t } = useTranslation();
@@ -19,6 +21,14 @@ export function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts
   const permission = usePermission('contacts');
   const { importCandidates, progress, result, retryableCandidates } = useContactImport(phone.id);
   const header = { title: t('contactImport.title'), subtitle: phone.seniorName };
+
+  async function runImport(candidates: ImportCandidate[]) {
+    const { failed } = await importCandidates(candidates);
+    // The import continues if the user leaves, and its summary is then never seen.
+    if (failed.length > 0 && !navigation.isFocused()) {
+      showToast(t('contactImport.failedCount', { count: failed.length }), 'error');
+    }
+  }
 
   if (progress) {
     const { name, index, totalCount } = progress;
@@ -41,7 +51,7 @@ export function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts
             icon="refresh"
             label={t('common.retry')}
             requiresConnection
-            onPress={() => void importCandidates(retryableCandidates)}
+            onPress={() => void runImport(retryableCandidates)}
           />
         )}
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
@@ -55,7 +65,7 @@ export function ImportContactsScreen({ navigation }: ScreenProps<'ImportContacts
   }
 
   if (permission.status === 'granted') {
-    return <EntryPicker {...header} onImport={(candidates) => void importCandidates(candidates)} />;
+    return <EntryPicker {...header} onImport={(candidates) => void runImport(candidates)} />;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/navigation/navigationRef';
 import { createTestApp, pressButton } from '@test/createTestApp';
 import { buildContact, serveContacts } from '@test/resources/contacts';
 import { PHONE_ID } from '@test/resources/phones';
@@ -86,6 +87,34 @@ test('Retry adds the entries that a connection failure left out', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('2 contacts added')).toBeVisible();
+});
+
+test('leaving with a selection asks first', async () => {
+  const { services, renderImport } = createImportApp();
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await renderImport();
+  await selectEntry('Ana');
+
+  await act(async () => navigationRef.goBack());
+
+  expect(await findEntry('Ana')).toBeChecked();
+});
+
+test('a failure is reported after the screen has closed', async () => {
+  const { api, services, renderImport } = createImportApp();
+  let finishPhotoRead!: (uri: null) => void;
+  services.addressBook.getPhotoUri.mockReturnValue(
+    new Promise((resolve) => (finishPhotoRead = resolve)),
+  );
+  api.failRoute(CREATE_ROUTE, 503, { code: 'serviceUnavailable' });
+  await renderImport();
+  await selectEntry('Ana');
+  await pressButton('Add 1 contact');
+
+  await act(async () => navigationRef.goBack());
+  finishPhotoRead(null);
+
+  expect(await screen.findByText("1 contact couldn't be imported")).toBeOnTheScreen();
 });
 
 test('the address book is read only after the permission is granted', async () => {

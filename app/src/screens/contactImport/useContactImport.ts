@@ -60,7 +60,7 @@ export function useContactImport(phoneId: string) {
     return { contact, isUnnamed: name === number, hasPhotoFailed };
   }
 
-  async function importCandidates(candidates: ImportCandidate[]) {
+  async function importCandidates(candidates: ImportCandidate[]): Promise<ImportResult> {
     const added = [...(result?.added ?? [])];
     const failed = result?.failed.filter(({ candidate }) => !candidates.includes(candidate)) ?? [];
     for (const [index, candidate] of candidates.entries()) {
@@ -78,6 +78,7 @@ export function useContactImport(phoneId: string) {
     }
     setResult({ added, failed });
     setProgress(null);
+    return { added, failed };
   }
 
   const retryableCandidates = (result?.failed ?? [])

@@ -24,6 +24,8 @@ export const contactImport = {
   allAdded_other: '{{count}} contacts added',
   someAdded: '{{addedCount}} of {{totalCount}} added',
   someAddedHint: 'To correct a number, go back and choose Add contact.',
+  failedCount_one: "{{count}} contact couldn't be imported",
+  failedCount_other: "{{count}} contacts couldn't be imported",
   added: 'Added',
   notAdded: 'Not added',
   addName: 'Add a name',

@@ -27,6 +27,8 @@ export const contactImport: typeof en.contactImport = {
   allAdded_other: '{{count}} contactos adicionados',
   someAdded: 'Adicionados: {{addedCount}} de {{totalCount}}',
   someAddedHint: 'Para corrigir um número, volte atrás e escolha Adicionar.',
+  failedCount_one: 'Não foi possível importar {{count}} contacto',
+  failedCount_other: 'Não foi possível importar {{count}} contactos',
   added: 'Adicionados',
   notAdded: 'Não adicionados',
   addName: 'Adicionar nome',
