@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorResponse } from '@/api/errors';
+import type { ErrorCode } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
@@ -14,10 +15,17 @@ import { useContacts } from '@/queries/contacts';
 
 import type { AddedContact, ImportResult } from './useContactImport';
 
+const MALFORMED_NUMBER_CODES: ErrorCode[] = [
+  'numberInvalid',
+  'numberHasLetters',
+  'numberMissingAreaCode',
+  'numberMissingCountryCode',
+];
+
 export function ImportSummary({ added, failed }: ImportResult) {
   const { t } = useTranslation();
   const totalCount = added.length + failed.length;
-  const hasRefusedNumber = failed.some(({ error }) => getErrorResponse(error)?.fields?.number);
+  const hasMalformedNumber = failed.some(({ error }) => isNumberMalformed(error));
   return (
     <>
       {failed.length === 0 ? (
@@ -31,7 +39,7 @@ export function ImportSummary({ added, failed }: ImportResult) {
           tone="warning"
           icon="info"
           title={t('contactImport.someAdded', { addedCount: added.length, totalCount })}
-          message={hasRefusedNumber ? t('contactImport.someAddedHint') : undefined}
+          message={hasMalformedNumber ? t('contactImport.someAddedHint') : undefined}
         />
       )}
       {failed.length > 0 && (
@@ -58,6 +66,11 @@ export function ImportSummary({ added, failed }: ImportResult) {
       )}
     </>
   );
+}
+
+function isNumberMalformed(error: unknown): boolean {
+  const code = getErrorResponse(error)?.fields?.number;
+  return code !== undefined && MALFORMED_NUMBER_CODES.includes(code);
 }
 
 /** Opens the contact's form, and follows the edits made there. */

@@ -89,6 +89,21 @@ test('Retry adds the entries that a connection failure left out', async () => {
   expect(await screen.findByText('2 contacts added')).toBeVisible();
 });
 
+test.each([
+  ['numberMissingAreaCode', 1],
+  ['numberDuplicate', 0],
+] as const)('%s shows %i hints to correct the number', async (code, expectedHintCount) => {
+  const { api, renderImport } = createImportApp();
+  api.failRoute(CREATE_ROUTE, 422, { code, fields: { number: code } });
+  await renderImport();
+  await selectEntry('Ana');
+
+  await pressButton('Add 1 contact');
+
+  await screen.findByText('0 of 1 added');
+  expect(screen.queryAllByText(/^To correct a number/)).toHaveLength(expectedHintCount);
+});
+
 test('leaving with a selection asks first', async () => {
   const { services, renderImport } = createImportApp();
   services.dialogs.requestConfirmation.mockResolvedValue(false);
