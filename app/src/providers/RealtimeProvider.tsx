@@ -61,6 +61,8 @@ export function RealtimeProvider({ children }: PropsWithChildren) {
     });
     return () => {
       appStateSubscription.remove();
+      // A session that ends in the background must not leave polling paused for the next one.
+      focusManager.setFocused(undefined);
       removeConnectionListener();
       removeNetworkListener();
     };

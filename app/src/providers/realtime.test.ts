@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure as configureNetInfo } from '@react-native-community/netinfo';
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { setSession } from '@/stores/session';
 import { createTestApp, pressButton } from '@test/createTestApp';
 import { ACCOUNT_ID } from '@test/resources/account';
 import { buildContact, serveContacts } from '@test/resources/contacts';
@@ -133,4 +135,13 @@ test('a 404 for a phone removes it, although the list cannot be refetched', asyn
   await pressButton(/^Contacts/);
 
   expect(await screen.findByText('No phones yet')).toBeVisible();
+});
+
+test('a session that ends in the background does not leave polling paused', async () => {
+  await createTestApp().renderApp();
+  focusManager.setFocused(false);
+
+  await act(async () => setSession(null));
+
+  expect(focusManager.isFocused()).toBe(true);
 });
