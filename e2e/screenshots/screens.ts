@@ -96,6 +96,7 @@ const SHEETS_AND_EDITORS = {
   RingtoneSheet: defineSetting('Ringtone'),
   RingVolumeSheet: defineSetting('Ring volume'),
   LowBatterySheet: defineSetting('Low-battery alert'),
+  ActivityMonth: { steps: [openPhone, 'Activity', pressFirst('radio', '30 days')] },
   ContactEditor: { steps: [openPhone, 'Contacts', pressFirst('button', /^(Leo|Bartholomew)/)] },
   ReminderEditor: { steps: [openPhone, 'Reminders', pressFirst('button', /Every day/)] },
 } satisfies Record<string, ScreenDefinition>;
