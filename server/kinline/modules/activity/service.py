@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, case, func, or_, select
+from sqlalchemy import ColumnElement, and_, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import array
 
 from kinline.db import db
@@ -47,7 +47,9 @@ def build_period_condition(
 ) -> ColumnElement[bool]:
     """True for the calls of `phone` on `day_count` consecutive local days."""
     return and_(
-        CallRecord.phone_id == phone.id,
+        # The subquery hides the id from the planner. For a phone with a long history, it would
+        # expect many recent calls too, and scan the recent calls of every phone.
+        CallRecord.phone_id == select(literal(phone.id)).scalar_subquery(),
         CallRecord.started_at >= phone.get_day_start(ends_days_ago + day_count - 1),
         CallRecord.started_at < phone.get_day_start(ends_days_ago - 1),
     )
