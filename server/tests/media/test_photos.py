@@ -35,6 +35,15 @@ def test_rotated_photo_is_stored_upright(owner_client, phone, image_format):
     assert store_and_download(owner_client, phone, content).size == (80, 800)
 
 
+def test_16_bit_grey_photo_keeps_its_brightness(owner_client, phone):
+    content = BytesIO()
+    Image.new("I;16", (2000, 2000), 100 * 256).save(content, "PNG")
+
+    image = store_and_download(owner_client, phone, content.getvalue())
+
+    assert image.getpixel((0, 0)) == (100, 100, 100)
+
+
 def test_stored_photo_has_no_metadata(owner_client, phone):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (60.0, 10.0, 1.0)}

@@ -72,7 +72,8 @@ def _process_photo(content: bytes) -> ProcessedMedia:
         pixel_count = image.width * image.height
         if len(content) > MAX_PHOTO_BYTES or pixel_count > MAX_PHOTO_PIXELS:
             raise _create_photo_too_large_error()
-        upright_image = ImageOps.exif_transpose(shrink_photo(image)).convert("RGBA")
+        small_image = shrink_photo(_reduce_bit_depth(image))
+        upright_image = ImageOps.exif_transpose(small_image).convert("RGBA")
 
     # A new image carries over pixels only: no EXIF position, no comment, no transparency.
     stored_image = Image.new("RGB", upright_image.size, "white")
@@ -80,6 +81,11 @@ def _process_photo(content: bytes) -> ProcessedMedia:
     output = BytesIO()
     stored_image.save(output, "JPEG", quality=85)
     return ProcessedMedia(MediaKind.PHOTO, "image/jpeg", output.getvalue())
+
+
+def _reduce_bit_depth(image: Image.Image) -> Image.Image:
+    """Scanners write 16-bit grey, whose values `convert` clips to white instead of scaling."""
+    return image.point(lambda value: value / 256).convert("L") if image.mode == "I;16" else image
 
 
 def _process_audio(content: bytes) -> ProcessedMedia:
