@@ -16,7 +16,8 @@ from dev.cluster.sinks import SmtpSink, WebhookSink, run_smtp_sink, run_webhook_
 CURRENT_BIN_DIRECTORY = Path(sys.executable).parent
 API_COMMAND = ("gunicorn", "--config", "python:kinline.gunicorn_config")
 CELERY_COMMAND = ("celery", "--quiet", "--app", "kinline.worker:celery_app")
-WORKER_COMMAND = (*CELERY_COMMAND, "worker", "--without-mingle", "--without-gossip")
+WORKER_OPTIONS = ("--without-mingle", "--without-gossip", "--without-heartbeat")
+WORKER_COMMAND = (*CELERY_COMMAND, "worker", *WORKER_OPTIONS)
 BEAT_COMMAND = (*CELERY_COMMAND, "beat")
 
 
