@@ -81,12 +81,13 @@ def test_only_answered_and_placed_calls_count(owner_client, phone, direction, ou
     ("started_at", "expected"),
     [
         ("2026-10-27T00:00:00-04:00", (1, 0)),
-        ("2026-10-26T23:59:59-04:00", (0, 1)),
+        ("2026-10-26T23:00:01-04:00", (0, 0)),
+        ("2026-10-26T23:00:00-04:00", (0, 1)),
         ("2026-10-20T00:00:00-04:00", (0, 1)),
         ("2026-10-19T23:59:59-04:00", (0, 0)),
     ],
 )
-def test_previous_period_is_adjacent_and_equally_long(owner_client, phone, started_at, expected):
+def test_previous_period_ends_at_the_same_time_of_day(owner_client, phone, started_at, expected):
     report_call(phone, startedAt=started_at)
 
     activity = get_activity(owner_client, phone)

@@ -80,8 +80,8 @@ def test_sweep_finds_a_lost_check_once(owner_client, phone, monkeypatch):
     assert [alert["batteryPct"] for alert in list_alerts(owner_client)] == [10]
 
 
-def test_unknown_signal_and_accuracy_do_not_discard_the_reading(owner_client, phone):
-    send_telemetry(phone, batteryPct=5, signalBars=-1, accuracyM=-1)
+def test_unknown_values_do_not_discard_the_reading(owner_client, phone):
+    send_telemetry(phone, batteryPct=5, charging=None, signalBars=-1, accuracyM=-1)
 
     assert list_active_alert_kinds(owner_client) == ["lowBattery"]
 

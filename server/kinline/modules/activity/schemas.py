@@ -31,7 +31,9 @@ class ActivityResponse(Schema):
 
     items: list[DailyCallCount]
     call_count: int
-    previous_call_count: int
+    previous_call_count: int = Field(
+        description="Calls in the period before, up to this time of day on its last day."
+    )
     total_duration_sec: int
     partner_count: int
     top_partners: list[CallPartner]

@@ -1,10 +1,11 @@
 """Call statistics. Day boundaries are computed here and the rows are aggregated in SQL."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, and_, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import array
 
+from kinline.clock import get_current_time
 from kinline.db import db
 from kinline.modules.accounts.models import Account
 from kinline.modules.activity.schemas import ActivityResponse, CallPartner, DailyCallCount
@@ -21,7 +22,11 @@ NIGHT_END_HOUR = 6
 def get_activity(phone: ManagedPhone, day_count: int) -> ActivityResponse:
     day_starts = [phone.get_day_start(days_ago) for days_ago in reversed(range(day_count))]
     in_period = build_period_condition(phone, day_count)
-    in_previous_period = build_period_condition(phone, day_count, ends_days_ago=day_count)
+    # Today is not over, so the previous period ends at the same time of day.
+    previous_end = phone.to_local_time(get_current_time()) - timedelta(days=day_count)
+    in_previous_period = and_(
+        build_period_condition(phone, 2 * day_count), CallRecord.started_at <= previous_end
+    )
     items = _count_calls_per_day(day_starts, in_period)
     partners = _list_partners(phone, in_period)
     total_duration_sec = db.session.scalar(
@@ -42,16 +47,14 @@ def get_activity(phone: ManagedPhone, day_count: int) -> ActivityResponse:
     )
 
 
-def build_period_condition(
-    phone: ManagedPhone, day_count: int, *, ends_days_ago: int = 0
-) -> ColumnElement[bool]:
-    """True for the calls of `phone` on `day_count` consecutive local days."""
+def build_period_condition(phone: ManagedPhone, day_count: int) -> ColumnElement[bool]:
+    """True for the calls of `phone` on the last `day_count` local days, including today."""
     return and_(
         # The subquery hides the id from the planner. For a phone with a long history, it would
         # expect many recent calls too, and scan the recent calls of every phone.
         CallRecord.phone_id == select(literal(phone.id)).scalar_subquery(),
-        CallRecord.started_at >= phone.get_day_start(ends_days_ago + day_count - 1),
-        CallRecord.started_at < phone.get_day_start(ends_days_ago - 1),
+        CallRecord.started_at >= phone.get_day_start(days_ago=day_count - 1),
+        CallRecord.started_at < phone.get_day_start(days_ago=-1),
     )
 
 

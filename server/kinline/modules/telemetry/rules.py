@@ -54,12 +54,12 @@ def apply_telemetry(
 
     if _is_newest(measured_at, previous.telemetry_at):
         state.telemetry_at = measured_at
-        state.battery_pct, state.charging = body.battery_pct, body.charging
+        state.battery_pct, state.charging = body.battery_pct, bool(body.charging)
         state.network_type, state.signal_bars = body.network_type, body.signal_bars
         if body.battery_pct is not None:
             # `was_offline` covers a phone that was charged while it was switched off.
             is_charged = body.battery_pct > threshold_pct + REARM_MARGIN_PCT
-            rearms_low_battery = is_charged and (body.charging or previous.was_offline)
+            rearms_low_battery = is_charged and (state.charging or previous.was_offline)
             # A reading that was queued before the shutdown does not show whether it was.
             if now - measured_at <= ONLINE_TIMEOUT:
                 state.was_offline = False

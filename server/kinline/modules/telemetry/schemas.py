@@ -14,7 +14,7 @@ class TelemetryRequest(Schema):
 
     phone_id: UUID | None = None
     battery_pct: int | None = Field(default=None, le=100)
-    charging: bool = False
+    charging: bool | None = None
     network_type: NetworkType | None = None
     signal_bars: int | None = Field(default=None, le=4)
     lat: Latitude | None = None
