@@ -1,3 +1,5 @@
+import signal
+
 import pytest
 
 from fault_tests.actions import (
@@ -62,6 +64,16 @@ def test_processes_started_before_redis_begin_to_work_with_it(cluster, anonymous
     )
 
 
+def test_worker_stops_while_redis_is_down(cluster, family):
+    report_low_battery(family)
+    wait_for_recovery(lambda: list_pushes(cluster, family, "lowBattery"))
+    cluster.processes["redis"].kill()
+
+    cluster.processes["worker"].stop(signal.SIGTERM)
+
+    assert not cluster.processes["worker"].is_running()
+
+
 def test_first_dial_after_a_postgres_restart_succeeds(cluster, family):
     # Fills the pool with connections, which the restart makes stale.
     run_concurrently([lambda: family.owner_client.get("/phones")] * 20)
@@ -69,6 +81,14 @@ def test_first_dial_after_a_postgres_restart_succeeds(cluster, family):
     cluster.processes["postgres"].start()
 
     assert dial_emergency(family).status_code == 200
+
+
+def test_first_heartbeat_after_a_postgres_restart_succeeds(cluster, family):
+    family.device_client.post("/device/heartbeat")
+    cluster.processes["postgres"].kill()
+    cluster.processes["postgres"].start()
+
+    assert family.device_client.post("/device/heartbeat").status_code == 200
 
 
 @pytest.mark.parametrize("name", ["api", "redis", "postgres"])

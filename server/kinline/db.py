@@ -5,7 +5,7 @@ A request, a socket event and a task are one transaction each. Services add chan
 """
 
 import enum
-from collections.abc import Callable
+from collections.abc import Callable, Mapping, Sequence
 from datetime import datetime
 from functools import wraps
 from typing import Annotated, Any, ClassVar, TypeVar, TypeVarTuple
@@ -18,11 +18,13 @@ from sqlalchemy import (
     DateTime,
     Engine,
     Enum,
+    Executable,
     MetaData,
     Text,
     bindparam,
     literal_column,
 )
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 from kinline.clock import get_current_time
@@ -80,11 +82,6 @@ class Database:
         return engine
 
     @property
-    def autocommit_engine(self) -> Engine:
-        engine: Engine = current_app.extensions["database_autocommit_engine"]
-        return engine
-
-    @property
     def sessionmaker(self) -> sessionmaker[Session]:
         session_factory: sessionmaker[Session] = current_app.extensions["database_sessionmaker"]
         return session_factory
@@ -107,6 +104,21 @@ def init_database(app: Flask, config: Config) -> None:
     app.extensions["database_sessionmaker"] = sessionmaker(engine, expire_on_commit=False)
     app.teardown_appcontext(_close_session)
     app.after_request(_commit_successful_request)
+
+
+def try_autocommit(statement: Executable, parameters: Mapping[str, object]) -> Sequence[Any] | None:
+    """Run `statement` outside the transaction, in one round trip, and return its first row.
+
+    None means no row or a stale connection. The caller must then do the work in `db.session`.
+    """
+    engine: Engine = current_app.extensions["database_autocommit_engine"]
+    try:
+        with engine.connect() as connection:
+            return connection.execute(statement, parameters).first()
+    except DBAPIError as error:
+        if error.connection_invalidated:
+            return None
+        raise
 
 
 def cache_until_commit(

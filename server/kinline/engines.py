@@ -20,10 +20,7 @@ def create_transactional_engine(config: Config) -> Engine:
 
 
 def create_autocommit_engine(config: Config) -> Engine:
-    """Serves heartbeats and telemetry, so that a burst of them takes no connection from a dial.
-
-    After a PostgreSQL restart, the first request fails and renews the pool. A device repeats it.
-    """
+    """Serves heartbeats and telemetry, so that a burst of them takes no connection from a dial."""
     return _create_pooled_engine(
         config,
         pool_size=AUTOCOMMIT_POOL_SIZE,

@@ -3,7 +3,7 @@
 from sqlalchemy import func, select
 
 from kinline.clock import get_current_time
-from kinline.db import db
+from kinline.db import db, try_autocommit
 from kinline.modules.commands.lifecycle import IS_PENDING
 from kinline.modules.commands.models import Command
 from kinline.modules.commands.schemas import HeartbeatResponse
@@ -19,11 +19,10 @@ RECORD_HEARTBEAT = MARK_ONLINE_PHONE_SEEN.returning(PENDING_COMMAND_COUNT)
 
 def record_heartbeat(token: str) -> HeartbeatResponse:
     """An online phone takes one statement. Any other token goes through full authentication."""
-    with db.autocommit_engine.connect() as connection:
-        parameters = {"token_hash": hash_device_token(token)}
-        pending_count = connection.scalar(RECORD_HEARTBEAT, parameters)
-
-    if pending_count is None and (phone := authenticate_device(token).phone):
+    pending_count = None
+    if row := try_autocommit(RECORD_HEARTBEAT, {"token_hash": hash_device_token(token)}):
+        pending_count = row[0]
+    elif phone := authenticate_device(token).phone:
         pending_count = db.session.scalar(
             select(PENDING_COMMAND_COUNT).where(ManagedPhone.id == phone.id)
         )

@@ -22,9 +22,8 @@ from kinline.modules.telemetry.rules import (
 from kinline.modules.telemetry.schemas import TelemetryEvent, TelemetryRequest
 from kinline.modules.telemetry.snapshots import (
     PhoneSnapshot,
-    StaleSnapshotError,
     lock_snapshot,
-    store_state,
+    try_store_state,
 )
 
 
@@ -32,15 +31,12 @@ def record_telemetry(snapshot: PhoneSnapshot, body: TelemetryRequest) -> None:
     if body.phone_id not in (None, snapshot.phone_id):
         raise ForbiddenError(f"phoneId does not belong to the token: phoneId={body.phone_id}")
     result = _evaluate_message(snapshot, body)
-    if _may_affect_alerts(snapshot, result):
-        record_telemetry_under_lock(snapshot.device_token, body)
-        return
-    try:
-        auth_session_ids = store_state(snapshot, result.state)
-    except StaleSnapshotError:
-        record_telemetry_under_lock(snapshot.device_token, body)
-    else:
-        publish_to_sessions(auth_session_ids, _build_event(snapshot, result.state))
+    if not _may_affect_alerts(snapshot, result):
+        auth_session_ids = try_store_state(snapshot, result.state)
+        if auth_session_ids is not None:
+            publish_to_sessions(auth_session_ids, _build_event(snapshot, result.state))
+            return
+    record_telemetry_under_lock(snapshot.device_token, body)
 
 
 def record_telemetry_under_lock(device_token: str, body: TelemetryRequest) -> None:

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import Text, bindparam, cast, func, literal_column, select, update
 
-from kinline.db import db
+from kinline.db import db, try_autocommit
 from kinline.modules.accounts.models import AuthSession
 from kinline.modules.alerts.models import AlertKind, build_unresolved_alert_condition
 from kinline.modules.devices.auth import IS_DEVICE_PHONE, authenticate_device, require_phone
@@ -46,13 +46,13 @@ _LOCK_UNCHANGED_PHONE = (
     .with_for_update(key_share=True, skip_locked=True)
     .correlate(None)
 )
-_SELECT_RECIPIENTS = select(func.array_agg(AuthSession.id)).where(
+_SELECT_RECIPIENTS = select(AuthSession.id).where(
     Membership.phone_id == bindparam("phone_id"), IS_CAREGIVER_SESSION
 )
 UPDATE_UNCHANGED_PHONE = (
     update(ManagedPhone)
     .where(ManagedPhone.id == _LOCK_UNCHANGED_PHONE.scalar_subquery())
-    .returning(_SELECT_RECIPIENTS.scalar_subquery())
+    .returning(func.array(_SELECT_RECIPIENTS.scalar_subquery()))
 )
 
 
@@ -67,15 +67,9 @@ class PhoneSnapshot:
     state: PhoneState
 
 
-class StaleSnapshotError(Exception):
-    """Another transaction has updated the phone since the snapshot, or holds its lock."""
-
-
 def load_snapshot(device_token: str) -> PhoneSnapshot:
     """Authenticate a paired device without locking its phone."""
-    with db.autocommit_engine.connect() as connection:
-        parameters = {"token_hash": hash_device_token(device_token)}
-        row = connection.execute(SELECT_SNAPSHOT, parameters).first()
+    row = try_autocommit(SELECT_SNAPSHOT, {"token_hash": hash_device_token(device_token)})
     # The full authentication tells an unknown token from an unpaired device.
     return _parse_snapshot(device_token, row) if row else lock_snapshot(device_token)[1]
 
@@ -86,14 +80,14 @@ def lock_snapshot(device_token: str) -> tuple[ManagedPhone, PhoneSnapshot]:
     return phone, _parse_snapshot(device_token, row)
 
 
-def store_state(snapshot: PhoneSnapshot, state: PhoneState) -> list[UUID]:
-    """Commit `state`, and return the ids of the sign-ins that may see it at that moment."""
+def try_store_state(snapshot: PhoneSnapshot, state: PhoneState) -> list[UUID] | None:
+    """Commit `state`, and return the ids of the sign-ins that may see it at that moment.
+
+    Return None if another transaction has updated the phone since `snapshot`, or holds its lock.
+    """
     parameters = {"phone_id": snapshot.phone_id, "row_version": snapshot.row_version}
-    with db.autocommit_engine.connect() as connection:
-        row = connection.execute(UPDATE_UNCHANGED_PHONE, parameters | vars(state)).first()
-    if row is None:
-        raise StaleSnapshotError(f"phone has changed or is locked: id={snapshot.phone_id}")
-    return list(row[0] or [])
+    row = try_autocommit(UPDATE_UNCHANGED_PHONE, parameters | vars(state))
+    return list(row[0]) if row else None
 
 
 def _parse_snapshot(device_token: str, row: Sequence[Any]) -> PhoneSnapshot:
