@@ -47,6 +47,23 @@ def test_event_without_recipients_is_not_broadcast(
     assert socket.list_events() == []
 
 
+def test_closing_one_socket_keeps_the_other_of_the_same_session(
+    owner_client, device_client, connect_socket
+):
+    closed_socket, open_socket = connect_socket(owner_client), connect_socket(owner_client)
+    socketio.server.disconnect(closed_socket.client.get_sid())
+
+    device_client.post("/device/telemetry", json=TelemetryBodyFactory())
+
+    assert len(open_socket.list_payloads("telemetry")) == 1
+
+
+def test_library_has_no_room_to_search_when_a_socket_closes(owner_client, connect_socket):
+    socket = connect_socket(owner_client)
+
+    assert socketio.server.rooms(socket.client.get_sid()) == []
+
+
 def test_logout_closes_the_session_socket(owner_client, connect_socket):
     socket = connect_socket(owner_client)
 

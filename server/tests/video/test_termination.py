@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from kinline.modules.video.tasks import end_expired_video_calls
+from tests.support.clients import pair_phone
 from tests.support.device_calls import dial_emergency_number
 from tests.support.resources import put_settings
 
@@ -136,3 +137,19 @@ def test_removing_the_phone_ends_the_call(answered_call, owner_client, contact_s
     owner_client.delete(phone.path)
 
     assert list_end_reasons(contact_socket) == ["interrupted"]
+
+
+def test_sweep_ends_each_call_of_a_batch_on_its_own_phone(
+    start_call, owner_socket, phone, stranger_client, connect_socket, time_machine
+):
+    stranger_phone = pair_phone(stranger_client, "Walter")
+    stranger_socket = connect_socket(stranger_client)
+    start_call(owner_socket)
+    start_call(stranger_socket, phoneId=stranger_phone.id)
+    time_machine.shift(timedelta(seconds=45))
+
+    end_expired_video_calls()
+
+    for socket, phone_id in [(owner_socket, phone.id), (stranger_socket, stranger_phone.id)]:
+        calls = [(call["phoneId"], call["outcome"]) for call in socket.list_payloads("call")]
+        assert calls == [(phone_id, None), (phone_id, "missed")]
