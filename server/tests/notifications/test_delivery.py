@@ -30,9 +30,9 @@ def failing_sms_send(gateways, monkeypatch, time_machine):
     return gateways.sms.send
 
 
-def test_emergency_is_sent_without_the_broker(phone, outbox, unreachable_broker):
+def test_emergency_push_and_text_need_no_broker(phone, outbox, unreachable_broker):
     assert dial_emergency_number(phone)["action"] == "connect"
-    assert list_sent_channels(outbox) == ["email", "push", "sms"]
+    assert list_sent_channels(outbox) == ["push", "sms"]
 
 
 def test_emergency_waits_for_a_free_sender_slot(phone, outbox, unreachable_broker, monkeypatch):

@@ -80,11 +80,12 @@ def queue_deliveries(deliveries: list[DeliveryValues]) -> None:
 
 
 def start_urgent_senders() -> None:
-    """Send the urgent rows from this process too, so they need neither the broker nor a worker.
+    """Send urgent pushes and texts from this process too. Whichever locks a row first sends it.
 
-    Each row is sent by whichever locks it first.
+    Composing an e-mail blocks the event loop, so that is left to a worker. Without one,
+    `api_loops` sends it within seconds.
     """
-    for channel in Channel:
+    for channel in (Channel.PUSH, Channel.SMS):
         start_background_thread(partial(send_due_deliveries, channel, urgent_only=True))
 
 
