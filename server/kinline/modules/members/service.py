@@ -7,8 +7,13 @@ from sqlalchemy.orm import joinedload
 
 from kinline.db import db
 from kinline.errors import ErrorCode, ForbiddenError, InvalidInputError, NotFoundError
+from kinline.modules.accounts.models import Account, AuthSession
 from kinline.modules.accounts.service import find_account
-from kinline.modules.accounts.sessions import publish_to_accounts
+from kinline.modules.accounts.sessions import (
+    IS_LIVE_SESSION,
+    publish_to_accounts,
+    publish_to_session,
+)
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert
 from kinline.modules.alerts.service import publish_alert
 from kinline.modules.audit.models import AuditAction
@@ -27,13 +32,14 @@ from kinline.modules.phones.models import (
 from kinline.modules.phones.service import list_caregivers
 from kinline.modules.video.termination import interrupt_video_call
 
+IS_CURRENT_MEMBERSHIP = Membership.status != MembershipStatus.REMOVED
+
 
 def list_memberships(phone_id: UUID, *conditions: ColumnElement[bool]) -> list[Membership]:
     """Return the phone's active and invited memberships that match `conditions`."""
     statement = (
         select(Membership)
-        .where(Membership.phone_id == phone_id, Membership.status != MembershipStatus.REMOVED)
-        .where(*conditions)
+        .where(Membership.phone_id == phone_id, IS_CURRENT_MEMBERSHIP, *conditions)
         .options(joinedload(Membership.account))
         .order_by(Membership.created_at)
     )
@@ -97,6 +103,19 @@ def publish_membership(membership: Membership) -> None:
     if account := find_account(membership.invite_email):
         account_ids.append(account.id)
     publish_to_accounts(account_ids, MembershipEvent.from_row(membership))
+
+
+def publish_phone_removal(phone_id: UUID) -> None:
+    """Tell each member, and each invitee who has an account, that their membership ends."""
+    statement = (
+        select(Membership, AuthSession.id)
+        .join(Account, Account.email == Membership.invite_email)
+        .join(AuthSession, AuthSession.account_id == Account.id)
+        .where(Membership.phone_id == phone_id, IS_CURRENT_MEMBERSHIP, IS_LIVE_SESSION)
+    )
+    for membership, auth_session_id in db.session.execute(statement):
+        event = MembershipEvent.from_row(membership, status=MembershipStatus.REMOVED)
+        publish_to_session(auth_session_id, event)
 
 
 def _end_sent_invites(membership: Membership) -> None:

@@ -3,8 +3,6 @@
 from kinline.db import db
 from kinline.errors import check_version
 from kinline.modules.accounts.models import Account
-from kinline.modules.accounts.service import find_account
-from kinline.modules.accounts.sessions import publish_to_accounts
 from kinline.modules.audit.models import AuditAction
 from kinline.modules.audit.service import apply_changes, record_audit_event
 from kinline.modules.commands.lifecycle import fail_one_time_commands
@@ -15,8 +13,7 @@ from kinline.modules.devices.service import claim_device, revoke_device
 from kinline.modules.emergency.service import create_default_emergency_config
 from kinline.modules.media.models import MediaFile, MediaKind
 from kinline.modules.media.service import check_media_url, delete_media_files
-from kinline.modules.members.schemas import MembershipEvent
-from kinline.modules.members.service import list_memberships, publish_membership
+from kinline.modules.members.service import publish_membership, publish_phone_removal
 from kinline.modules.pairing.schemas import PairRequest, PhoneUpdateRequest, PhoneValues
 from kinline.modules.phones.authorization import PhoneAccess
 from kinline.modules.phones.events import publish_phone_change
@@ -95,10 +92,7 @@ def replace_device(access: PhoneAccess, code: str) -> None:
 
 def delete_phone(phone: ManagedPhone) -> None:
     interrupt_video_call(phone)
-    for membership in list_memberships(phone.id):
-        if account := find_account(membership.invite_email):
-            event = MembershipEvent.from_row(membership, status=MembershipStatus.REMOVED)
-            publish_to_accounts([account.id], event)
+    publish_phone_removal(phone.id)
     delete_media_files(MediaFile.phone_id == phone.id)
     db.session.delete(phone)
     revoke_device(phone.device_id)
