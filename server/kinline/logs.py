@@ -24,7 +24,7 @@ def _summarize_exception(_logger: WrappedLogger, _method: str, event: EventDict)
     error = exc_info if isinstance(exc_info, BaseException) else exc_info[1]
     event["exceptions"] = [_describe_exception(cause) for cause in _walk_causes(error)]
     # Celery and gunicorn format the exception or the URL into their message; keep the template.
-    if "_record" in event:
+    if not event["_from_structlog"]:
         event["event"] = str(event["_record"].msg)
     return event
 
@@ -56,22 +56,21 @@ def _describe_exception(error: BaseException) -> dict[str, object]:
     }
 
 
-SHARED_PROCESSORS: list[Processor] = [
+CONTEXT_PROCESSORS: list[Processor] = [
     structlog.contextvars.merge_contextvars,
-    structlog.processors.add_log_level,
+    structlog.stdlib.add_log_level,
+    structlog.stdlib.add_logger_name,
     structlog.processors.TimeStamper(fmt="iso"),
-    _summarize_exception,
 ]
-# For the libraries, which log through `logging`.
 LOGGING_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {
         "json": {
             "()": structlog.stdlib.ProcessorFormatter,
+            "foreign_pre_chain": CONTEXT_PROCESSORS,
             "processors": [
-                *SHARED_PROCESSORS,
-                structlog.stdlib.add_logger_name,
+                _summarize_exception,
                 _omit_malformed_request,
                 structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                 structlog.processors.JSONRenderer(),
@@ -92,7 +91,8 @@ def configure_logging() -> None:
     logging.config.dictConfig(LOGGING_CONFIG)
     logging.captureWarnings(True)
     structlog.configure(
-        processors=[*SHARED_PROCESSORS, structlog.processors.JSONRenderer()],
-        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
+        processors=[*CONTEXT_PROCESSORS, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
+        # structlog's own loggers are faster, but raise if the write fails, as on a full disk.
+        logger_factory=structlog.stdlib.LoggerFactory(),
         cache_logger_on_first_use=True,
     )
