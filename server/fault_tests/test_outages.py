@@ -1,4 +1,7 @@
 import signal
+import sys
+import time
+from dataclasses import replace
 
 import pytest
 
@@ -10,6 +13,7 @@ from fault_tests.actions import (
     request_location,
     wait_for_recovery,
 )
+from kinline.redis_client import REDIS_TIMEOUT_SECONDS
 from tests.support.concurrency import run_concurrently, wait_until
 
 
@@ -62,6 +66,33 @@ def test_processes_started_before_redis_begin_to_work_with_it(cluster, anonymous
     assert wait_for_recovery(
         lambda: anonymous_client.get("/health/metrics").json()["sweepsRunning"]
     )
+
+
+def test_event_survives_a_short_redis_stall(cluster, family, connect_socket):
+    socket = connect_socket(cluster.other_url, family.owner_client)
+    wait_for_recovery(lambda: is_receiving_telemetry(family, socket))
+    cluster.processes["redis"].suspend()
+    report_low_battery(family)
+    dial_emergency(family)
+    time.sleep(2.5 * REDIS_TIMEOUT_SECONDS)
+
+    cluster.processes["redis"].resume()
+
+    assert wait_until(
+        lambda: "emergency" in [alert["kind"] for alert in socket.list_payloads("alert")]
+    )
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="needs /dev/full")
+def test_emergency_is_delivered_while_the_log_cannot_be_written(cluster, family, tmp_path):
+    log_path = tmp_path / "full.log"
+    log_path.symlink_to("/dev/full")
+    cluster.processes["api"].kill()
+
+    with replace(cluster.processes["api"], log_path=log_path):
+        dial_emergency(family).raise_for_status()
+
+        assert wait_until(lambda: list_pushes(cluster, family, "emergency"))
 
 
 def test_worker_stops_while_redis_is_down(cluster, family):
