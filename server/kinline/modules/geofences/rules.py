@@ -54,11 +54,11 @@ def evaluate_geofences(
 def find_nearest_geofence(
     fix: Fix | None, areas: Sequence[GeofenceArea], state: GeofenceState | None
 ) -> NearestGeofence | None:
-    """Prefer a geofence that contains the fix, then the one with the closest centre."""
+    """Prefer a geofence that contains the fix, then the closest centre, then the smallest."""
     if fix is None:
         return None
     candidates = []
-    for area in areas:
+    for area in sorted(areas, key=lambda area: (area.radius_m, area.name)):
         distance_m = compute_distance_m(fix, area)
         # A coarser fix supports neither "at this place" nor a distance from it.
         if fix.accuracy_m > max(area.radius_m, distance_m - area.radius_m):
