@@ -11,6 +11,7 @@ from kinline.modules.phones.models import ManagedPhone, Membership, MembershipSt
 from kinline.modules.telemetry import routes
 from tests.support.alerting import list_active_alert_kinds, send_telemetry
 from tests.support.clients import DeviceClient
+from tests.support.factories import GeofenceBodyFactory
 from tests.support.row_locks import wait_for_blocked_query
 
 
@@ -65,6 +66,18 @@ def test_charging_resolves_an_alert_that_the_snapshot_missed(
     send_telemetry(phone, batteryPct=90, charging=True)
 
     assert list_active_alert_kinds(owner_client) == []
+
+
+def test_fix_is_not_judged_by_a_deleted_geofence(owner_client, phone, run_after_snapshot):
+    path = f"{phone.path}/geofences"
+    owner_client.post(path, json=GeofenceBodyFactory())
+    park = owner_client.post(path, json=GeofenceBodyFactory(name="Park", lat=61)).json
+    send_telemetry(phone)
+    run_after_snapshot(lambda: owner_client.delete(f"{path}/{park['id']}"))
+
+    send_telemetry(phone, lat=park["lat"])
+
+    assert list_active_alert_kinds(owner_client) == ["geofenceExit"]
 
 
 def test_removed_member_gets_no_location(

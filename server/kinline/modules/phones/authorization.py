@@ -7,7 +7,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, select, update
 from sqlalchemy.orm import joinedload
 
 from kinline.db import db
@@ -24,11 +24,12 @@ _IS_MEMBER = and_(
     Membership.account_id == bindparam("account_id"),
     IS_ACTIVE_MEMBER,
 )
+# Locking by an update also tells concurrent telemetry that its geofences or settings may be stale.
 LOCK_MEMBER_PHONE = (
-    select(ManagedPhone.id)
-    .join(Membership)
-    .where(_IS_MEMBER)
-    .with_for_update(of=ManagedPhone, key_share=True)
+    update(ManagedPhone)
+    .where(ManagedPhone.id == Membership.phone_id, _IS_MEMBER)
+    .values(version=ManagedPhone.version)
+    .execution_options(synchronize_session=False)
 )
 SELECT_MEMBERSHIP = (
     select(Membership).where(_IS_MEMBER).options(joinedload(Membership.phone, innerjoin=True))
