@@ -31,7 +31,7 @@ def prepare_database(reset: bool) -> None:
         ) from error
 
     upgrade_database(config.database_url)
-    with create_dev_app().test_request_context():
+    with create_dev_app().app_context():
         seed_family()
 
     preview_url = f"http://localhost:{os.environ.get('PREVIEW_PORT', '8081')}"

@@ -1,10 +1,11 @@
-"""The two connection pools of a process, which share `DATABASE_POOL_SIZE` connections."""
+"""The two connection pools of a process."""
 
 from sqlalchemy import Engine, create_engine
 
 from kinline.config import MIN_DATABASE_POOL_SIZE, Config
 
-AUTOCOMMIT_POOL_SIZE = 6
+# Its statements never wait for a row lock, so a few connections suffice.
+AUTOCOMMIT_POOL_SIZE = 3
 CONNECTION_OPTIONS = (
     "-c timezone=UTC -c statement_timeout=30s -c idle_in_transaction_session_timeout=60s"
 )

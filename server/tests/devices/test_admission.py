@@ -3,8 +3,10 @@
 from threading import Semaphore
 
 import pytest
+from sqlalchemy import select
 
 from kinline.modules.devices import admission
+from kinline.modules.phones.models import ManagedPhone
 from tests.support.alerting import list_active_alert_kinds, send_telemetry
 from tests.support.clients import TokenClient
 from tests.support.device_calls import dial_emergency_number, report_call
@@ -40,10 +42,25 @@ def test_late_emergency_upload_needs_no_slot(owner_client, phone, set_free_slot_
     assert list_active_alert_kinds(owner_client) == ["emergency"]
 
 
-def test_telemetry_that_affects_no_alert_needs_no_slot(phone, set_free_slot_count):
+def test_telemetry_alert_needs_no_slot(owner_client, phone, set_free_slot_count):
     set_free_slot_count(0)
 
-    assert send_telemetry(phone).status_code == 204
+    send_telemetry(phone, batteryPct=5)
+
+    assert list_active_alert_kinds(owner_client) == ["lowBattery"]
+
+
+def test_socket_of_an_app_needs_no_slot(owner_client, connect_socket, set_free_slot_count):
+    set_free_slot_count(0)
+
+    assert connect_socket(owner_client).client.connected
+
+
+def test_heartbeat_waits_for_a_locked_phone_only_in_a_slot(phone, database, set_free_slot_count):
+    set_free_slot_count(0)
+    database.execute(select(ManagedPhone.id).with_for_update(key_share=True))
+
+    assert phone.device_client.post("/device/heartbeat").status_code == 503
 
 
 def test_refused_request_releases_its_slot(app, phone, set_free_slot_count):

@@ -13,6 +13,7 @@ from kinline.modules.commands.schemas import (
     CommandsQuery,
     HeartbeatResponse,
 )
+from kinline.modules.devices.admission import use_routine_slot
 from kinline.modules.devices.auth import (
     device_auth,
     get_bearer_token,
@@ -62,6 +63,7 @@ def send_heartbeat() -> HeartbeatResponse:
 
 
 @blueprint.get("/device/commands")
+@use_routine_slot
 @blueprint.auth_required(device_auth)
 @blueprint.output(CommandListResponse)
 def list_device_commands() -> CommandListResponse:
@@ -72,6 +74,7 @@ def list_device_commands() -> CommandListResponse:
 
 
 @blueprint.put("/device/commands/<uuid:command_id>")
+@use_routine_slot
 @blueprint.auth_required(device_auth)
 @blueprint.input(CommandAcknowledgement, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)

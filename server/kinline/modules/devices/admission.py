@@ -1,20 +1,28 @@
-"""Keeps database connections free for calls and caregivers when every phone reconnects at once."""
+"""Makes devices' routine transactions take turns, since every phone may reconnect at once.
 
-from flask import g, request
+The pool then has free connections for calls, telemetry, video and caregivers, which take no slot.
+"""
+
+from collections.abc import Callable
+from functools import wraps
+from typing import ParamSpec, TypeVar
+
+from flask import g
 from gevent.lock import BoundedSemaphore
 
 from kinline.errors import ServiceUnavailableError
 
-MAX_ROUTINE_TRANSACTION_COUNT = 3
+ROUTINE_SLOT_COUNT = 3
 SLOT_TIMEOUT_SECONDS = 10
 
-_routine_slots = BoundedSemaphore(MAX_ROUTINE_TRANSACTION_COUNT)
+ParametersT = ParamSpec("ParametersT")
+ResultT = TypeVar("ResultT")
+
+_routine_slots = BoundedSemaphore(ROUTINE_SLOT_COUNT)
 
 
 def acquire_routine_slot() -> None:
-    """Make a device's request or socket event wait its turn, unless it is about a call."""
-    if request.blueprint == "calls" or "has_routine_slot" in g:
-        return
+    """Wait for a slot, and hold it until the request ends."""
     if not _routine_slots.acquire(timeout=SLOT_TIMEOUT_SECONDS):
         raise ServiceUnavailableError(f"no device slot was free for {SLOT_TIMEOUT_SECONDS} seconds")
     g.has_routine_slot = True
@@ -23,3 +31,14 @@ def acquire_routine_slot() -> None:
 def release_routine_slot(_error: BaseException | None) -> None:
     if g.pop("has_routine_slot", False):
         _routine_slots.release()
+
+
+def use_routine_slot(function: Callable[ParametersT, ResultT]) -> Callable[ParametersT, ResultT]:
+    """On a route, place it above `auth_required`, which starts the transaction."""
+
+    @wraps(function)
+    def call_in_slot(*args: ParametersT.args, **kwargs: ParametersT.kwargs) -> ResultT:
+        acquire_routine_slot()
+        return function(*args, **kwargs)
+
+    return call_in_slot

@@ -14,7 +14,6 @@ from kinline.modules.accounts.models import AuthSession
 from kinline.modules.accounts.sessions import authenticate_account
 from kinline.modules.alerts.models import AlertKind
 from kinline.modules.alerts.service import resolve_alert_kind
-from kinline.modules.devices.admission import acquire_routine_slot
 from kinline.modules.devices.models import Device
 from kinline.modules.devices.service import hash_device_token
 from kinline.modules.phones.events import publish_phone_change
@@ -24,11 +23,12 @@ SELECT_DEVICE_ID = select(Device.id).where(Device.token_hash == bindparam("token
 IS_DEVICE_PHONE = ManagedPhone.device_id == SELECT_DEVICE_ID.scalar_subquery()
 MARK_ONLINE_PHONE_SEEN = (
     update(ManagedPhone)
-    .where(IS_DEVICE_PHONE, ManagedPhone.last_seen_at >= CURRENT_TIME - ONLINE_TIMEOUT)
+    .where(ManagedPhone.last_seen_at >= CURRENT_TIME - ONLINE_TIMEOUT)
     .values(last_seen_at=CURRENT_TIME)
 )
-LOCK_ONLINE_PHONE = select(ManagedPhone).from_statement(
-    MARK_ONLINE_PHONE_SEEN.returning(ManagedPhone)
+# Locks, updates and loads the phone in one statement.
+UPDATE_ONLINE_PHONE = select(ManagedPhone).from_statement(
+    MARK_ONLINE_PHONE_SEEN.where(IS_DEVICE_PHONE).returning(ManagedPhone)
 )
 LOCK_DEVICE_PHONE = select(ManagedPhone).where(IS_DEVICE_PHONE).with_for_update(key_share=True)
 
@@ -46,9 +46,8 @@ Principal = AuthSession | DeviceIdentity
 
 def authenticate_device(token: str) -> DeviceIdentity:
     """Identify the device. For a paired one, also lock the phone and set `last_seen_at`."""
-    acquire_routine_slot()
     parameters = {"token_hash": hash_device_token(token)}
-    if phone := db.session.scalar(LOCK_ONLINE_PHONE, parameters):
+    if phone := db.session.scalar(UPDATE_ONLINE_PHONE, parameters):
         return DeviceIdentity(phone.device_id, phone)
     if phone := db.session.scalar(LOCK_DEVICE_PHONE, parameters):
         mark_phone_seen(phone)
@@ -68,8 +67,12 @@ def mark_phone_seen(phone: ManagedPhone) -> None:
 
 
 def authenticate_principal(token: str) -> Principal:
-    """Accept either kind of token. A JWT always contains dots; a device token never does."""
-    return authenticate_account(token) if "." in token else authenticate_device(token)
+    return authenticate_device(token) if is_device_token(token) else authenticate_account(token)
+
+
+def is_device_token(token: str) -> bool:
+    """An account's JWT always contains dots; a device token never does."""
+    return "." not in token
 
 
 device_auth = HTTPTokenAuth(name="DeviceToken", description="The token from /device/register.")

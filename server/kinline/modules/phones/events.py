@@ -4,9 +4,10 @@ from collections import defaultdict
 from enum import StrEnum
 from uuid import UUID
 
+from flask import g
 from sqlalchemy import and_, bindparam, select
 
-from kinline.db import cache_until_commit, db, run_before_commit
+from kinline.db import db, run_before_commit
 from kinline.modules.accounts.models import AuthSession
 from kinline.modules.accounts.sessions import (
     IS_LIVE_SESSION,
@@ -49,7 +50,10 @@ def publish_to_device(device_id: UUID, event: ServerEvent) -> None:
 
 def publish_to_caregivers(phone_id: UUID, event: ServerEvent) -> None:
     """Recipients are read as the transaction ends, so a removed member needs no eviction."""
-    _get_caregiver_events().append((phone_id, event))
+    if "caregiver_events" not in g:
+        g.caregiver_events = []
+        run_before_commit(_address_caregiver_events)
+    g.caregiver_events.append((phone_id, event))
 
 
 def publish_phone_change(phone_id: UUID) -> None:
@@ -60,14 +64,9 @@ def publish_phone_change(phone_id: UUID) -> None:
     )
 
 
-@cache_until_commit
-def _get_caregiver_events() -> list[tuple[UUID, ServerEvent]]:
-    phone_events: list[tuple[UUID, ServerEvent]] = []
-    run_before_commit(lambda: _address_caregiver_events(phone_events))
-    return phone_events
-
-
-def _address_caregiver_events(phone_events: list[tuple[UUID, ServerEvent]]) -> None:
+def _address_caregiver_events() -> None:
+    """Read the recipients of all the transaction's events in one query."""
+    phone_events: list[tuple[UUID, ServerEvent]] = g.pop("caregiver_events")
     parameters = {"phone_ids": list({phone_id for phone_id, _ in phone_events})}
     session_ids_by_phone = defaultdict(list)
     for phone_id, auth_session_id in db.session.execute(SELECT_CAREGIVER_SESSIONS, parameters):

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey, Index, and_, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, and_, select, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinline.clock import get_current_time, get_zone
@@ -104,6 +104,13 @@ class ManagedPhone(Base):
     def get_day_start(self, days_ago: int = 0) -> datetime:
         day = self.to_local_time(get_current_time()).date() - timedelta(days=days_ago)
         return datetime.combine(day, time.min, self.zone_info)
+
+
+def build_lockable_condition(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    """True for the one phone that matches `conditions`, unless another transaction has its lock."""
+    statement = select(ManagedPhone.id).where(*conditions).correlate(None)
+    locking_statement = statement.with_for_update(key_share=True, skip_locked=True)
+    return ManagedPhone.id == locking_statement.scalar_subquery()
 
 
 class Membership(Base):

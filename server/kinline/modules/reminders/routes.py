@@ -3,6 +3,7 @@ from uuid import UUID
 from apiflask import APIBlueprint, EmptySchema
 
 from kinline.modules.accounts.auth import account_auth
+from kinline.modules.devices.admission import use_routine_slot
 from kinline.modules.devices.auth import device_auth, get_device_phone
 from kinline.modules.phones.authorization import PhoneAccess, require_role
 from kinline.modules.phones.models import CAREGIVER_ROLES
@@ -56,6 +57,7 @@ def delete_reminder(access: PhoneAccess, reminder_id: UUID) -> None:
 
 
 @blueprint.post("/device/reminders/<uuid:reminder_id>/occurrences")
+@use_routine_slot
 @blueprint.auth_required(device_auth)
 @blueprint.input(OccurrenceReportRequest, arg_name="body")
 @blueprint.output(EmptySchema, status_code=204)

@@ -87,6 +87,7 @@ def serialize_settings(phone: ManagedPhone) -> SettingsResponse:
 def _save_values(access: PhoneAccess, settings: PhoneSettings, values: SettingsValues) -> None:
     _check_quiet_hours(values)
     _rearm_low_battery_alert(access.phone, settings.low_battery_pct, values.low_battery_pct)
+    # This runs a query, which after `apply_changes` would cost an extra flush of `settings`.
     sync_version = queue_sync_command(access.phone, CommandKind.SYNC_SETTINGS)
     changes = apply_changes(settings, values)
     settings.version += 1

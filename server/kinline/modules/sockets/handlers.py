@@ -13,7 +13,8 @@ from kinline.error_handlers import describe_error
 from kinline.errors import ErrorCode
 from kinline.modules.accounts.models import AuthSession
 from kinline.modules.accounts.sessions import get_session_room
-from kinline.modules.devices.auth import Principal, authenticate_principal
+from kinline.modules.devices.admission import acquire_routine_slot
+from kinline.modules.devices.auth import Principal, authenticate_principal, is_device_token
 from kinline.modules.phones.events import get_device_room
 from kinline.realtime import ClientEvent, socketio
 from kinline.schemas import Schema
@@ -52,6 +53,8 @@ def _handle_connect(auth: object = None) -> None:
     """A refusal's message is an `ErrorCode`. Only `unauthenticated` is permanent."""
     try:
         token = _HandshakeAuth.model_validate(auth).token
+        if is_device_token(token):
+            acquire_routine_slot()
         principal = authenticate_principal(token)
         commit_transaction()
     except ValidationError as error:

@@ -16,12 +16,12 @@ from kinline.modules.geofences.models import Geofence
 from kinline.modules.geofences.rules import GeofenceArea
 from kinline.modules.geofences.tracking import AREA_COLUMNS
 from kinline.modules.phones.events import IS_CAREGIVER_SESSION
-from kinline.modules.phones.models import ManagedPhone, Membership
+from kinline.modules.phones.models import ManagedPhone, Membership, build_lockable_condition
 from kinline.modules.settings.models import PhoneSettings
 from kinline.modules.telemetry.rules import PhoneState
 
 STATE_NAMES = [field.name for field in fields(PhoneState)]
-# PostgreSQL changes `xmin` whenever the row is updated.
+# PostgreSQL changes `xmin` at each update of the row, which every caregiver's write makes.
 ROW_VERSION = cast(literal_column("phones.xmin"), Text)
 
 _SELECT_AREAS = select(func.json_agg(func.json_build_array(*AREA_COLUMNS))).where(
@@ -40,23 +40,20 @@ SELECT_SNAPSHOT = (
     .where(IS_DEVICE_PHONE)
 )
 
-_LOCK_UNCHANGED_PHONE = (
-    select(ManagedPhone.id)
-    .where(ManagedPhone.id == bindparam("phone_id"), bindparam("row_version") == ROW_VERSION)
-    .with_for_update(key_share=True, skip_locked=True)
-    .correlate(None)
+_IS_UNCHANGED_PHONE = build_lockable_condition(
+    ManagedPhone.id == bindparam("phone_id"), bindparam("row_version") == ROW_VERSION
 )
 _SELECT_RECIPIENTS = select(AuthSession.id).where(
     Membership.phone_id == bindparam("phone_id"), IS_CAREGIVER_SESSION
 )
 UPDATE_UNCHANGED_PHONE = (
     update(ManagedPhone)
-    .where(ManagedPhone.id == _LOCK_UNCHANGED_PHONE.scalar_subquery())
+    .where(_IS_UNCHANGED_PHONE)
     .returning(func.array(_SELECT_RECIPIENTS.scalar_subquery()))
 )
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, repr=False)
 class PhoneSnapshot:
     device_token: str
     phone_id: UUID
