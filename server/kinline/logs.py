@@ -62,6 +62,15 @@ CONTEXT_PROCESSORS: list[Processor] = [
     structlog.stdlib.add_logger_name,
     structlog.processors.TimeStamper(fmt="iso"),
 ]
+LOGGER_LEVELS = {
+    "kinline": "INFO",
+    "alembic.runtime.migration": "INFO",
+    "celery.apps": "INFO",
+    "gunicorn.error": "INFO",
+    # Without a level, each adds a plain-text handler, which prints the messages of exceptions.
+    "engineio.server": "ERROR",
+    "socketio.server": "ERROR",
+}
 LOGGING_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
@@ -80,10 +89,7 @@ LOGGING_CONFIG: dict[str, Any] = {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
     # At INFO, httpx logs each gateway URL, which may hold a credential.
     "root": {"level": "WARNING", "handlers": ["stderr"]},
-    "loggers": {
-        name: {"level": "INFO", "propagate": True}
-        for name in ("kinline", "alembic.runtime.migration", "celery.apps", "gunicorn.error")
-    },
+    "loggers": {name: {"level": level, "propagate": True} for name, level in LOGGER_LEVELS.items()},
 }
 
 

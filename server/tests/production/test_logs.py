@@ -3,6 +3,8 @@ import socket
 from uuid import uuid4
 
 import psycopg
+import pytest
+import websocket
 
 from dev.cluster.clients import PASSWORD, register_device, request_email_code
 from tests.support.concurrency import wait_until
@@ -93,3 +95,10 @@ def test_malformed_header_is_not_logged(deployment, client):
 
     assert "400" in status_line
     assert "private-token" not in deployment.read_logs()
+
+
+def test_socket_library_logs_json_only(deployment, api):
+    with pytest.raises(websocket.WebSocketBadStatusException):
+        websocket.create_connection(api.websocket_url, origin="https://other.example")
+
+    assert len(list_log_records(deployment, logger="engineio.server")) == 1
