@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import type { SocketClientFactory, SocketOptions } from '@/api/socketClient';
-import type { ClientEvents, ServerEvents } from '@/api/types';
+import type { ClientEvents, ErrorCode, ErrorResponse, ServerEvents } from '@/api/types';
 
 type ScriptedEvent = {
   [Name in keyof ServerEvents]: [Name, ServerEvents[Name]];
@@ -12,6 +12,7 @@ export class FakeSocketServer {
   private options?: SocketOptions;
   private readonly subscriptions = new Set<{ name: string; listener: (payload: never) => void }>();
   private readonly receivedEvents: { name: string; payload: unknown }[] = [];
+  private readonly errorsByEventName = new Map<keyof ClientEvents, ErrorResponse>();
 
   readonly createClient: SocketClientFactory = (options) => {
     this.options = options;
@@ -25,7 +26,7 @@ export class FakeSocketServer {
       },
       send: (name, payload) => {
         this.receivedEvents.push({ name, payload });
-        return Promise.resolve(undefined);
+        return Promise.resolve(this.errorsByEventName.get(name));
       },
     };
   };
@@ -38,6 +39,11 @@ export class FakeSocketServer {
         }
       });
     }
+  }
+
+  /** Acknowledges every later `eventName` with the error `code`. */
+  failEvent(eventName: keyof ClientEvents, code: ErrorCode): void {
+    this.errorsByEventName.set(eventName, { code, message: code });
   }
 
   async setConnected(isConnected: boolean): Promise<void> {

@@ -8,6 +8,7 @@ export const callColors = {
   /** Keeps `text` at a contrast of 4.5 over a white video. */
   scrim: '#0E1718A6',
   scrimEdge: '#0E171800',
+  avatarBorder: '#5FD3D240',
   selfViewBorder: '#FFFFFF66',
 };
 

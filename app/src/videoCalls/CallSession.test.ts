@@ -119,6 +119,18 @@ test('media that fails to open ends the call', async () => {
   expect(getState()).toMatchObject({ reason: 'mediaUnavailable' });
 });
 
+test.each([
+  ['rateLimited', 'rateLimited'],
+  ['forbidden', 'failed'],
+] as const)('a start that is rejected with %s ends the call as %s', async (code, reason) => {
+  const { session, server, media, getState } = createSession();
+  server.failEvent('video:start', code);
+
+  await session.placeCall(REQUEST, async () => media);
+
+  expect(getState()).toMatchObject({ reason });
+});
+
 test('a hang-up is repeated once the start that it may have overtaken is acknowledged', async () => {
   const { session, server, media, send } = createSession();
   send.mockImplementationOnce(async () => void session.endCall('hungUp'));

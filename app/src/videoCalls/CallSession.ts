@@ -58,7 +58,7 @@ export class CallSession {
 
     try {
       const error = await this.socket.send('video:start', { ...request, callId: this.callId });
-      if (error) this.endCall('failed');
+      if (error) this.endCall(error.code === 'rateLimited' ? 'rateLimited' : 'failed');
       // The server handles events concurrently, so a quick hang-up may have overtaken the start.
       else if (this.hasStatus('ended')) void sendCallEnd(this.socket, this.callId);
     } catch {

@@ -1,8 +1,13 @@
 import type { ScreeningReason, VideoEndReason } from '@/api/types';
 
-/** The server's reasons, and those that only this peer can know. */
+/** The reasons in `video:ended`, and those with which this peer ends a call itself. */
 export type EndReason =
-  VideoEndReason | 'appOffline' | 'microphoneDenied' | 'mediaUnavailable' | 'failed';
+  | VideoEndReason
+  | 'rateLimited'
+  | 'appOffline'
+  | 'microphoneDenied'
+  | 'mediaUnavailable'
+  | 'failed';
 
 export interface EndedCallState {
   status: 'ended';

@@ -13,7 +13,7 @@ import { useNow } from '@/hooks/useNow';
 import { isCaregiverPhone } from '@/queries/phoneCache';
 import { CallButton } from '@/screens/common/CallButton';
 import { PermissionBanner } from '@/screens/common/PermissionBanner';
-import { callControlColors } from '@/styles/callColors';
+import { callColors, callControlColors } from '@/styles/callColors';
 import { radius, sizes, spacing } from '@/styles/metrics';
 import type { EndedCallState, EndReason } from '@/videoCalls/callState';
 
@@ -22,8 +22,14 @@ import { CallLayout } from './CallLayout';
 import { CallText } from './CallText';
 import { describeCallEnd, END_REASON_ICONS } from './describeCallEnd';
 
-/** An ordinary phone call needs no internet connection, so it may still work after these. */
-const NETWORK_REASONS: EndReason[] = ['offline', 'appOffline', 'connectionLost', 'failed'];
+/** These do not affect a cellular call, so the screen offers one. */
+const CELLULAR_FALLBACK_REASONS: EndReason[] = [
+  'offline',
+  'appOffline',
+  'connectionLost',
+  'rateLimited',
+  'failed',
+];
 
 interface EndedCallViewProps {
   phone: PhoneResponse;
@@ -39,6 +45,7 @@ export function EndedCallView({ phone, state, onClose, onRetry }: EndedCallViewP
   const { reason } = state;
   const title = t(`video.end.${reason}.title`);
   const retryLabel = t(reason === 'quietHoursUnconfirmed' ? 'video.callAnyway' : 'video.callAgain');
+  const retryTone = reason === 'rateLimited' ? 'neutral' : 'primary';
   useAnnouncement(title);
 
   return (
@@ -46,14 +53,14 @@ export function EndedCallView({ phone, state, onClose, onRetry }: EndedCallViewP
       controls={
         // Close is on the side of Hang up, so that a double tap does not place a new call.
         <>
-          <CallControl icon="videocam" tone="primary" label={retryLabel} onPress={onRetry} />
+          <CallControl icon="videocam" tone={retryTone} label={retryLabel} onPress={onRetry} />
           <CallControl icon="close" label={t('common.close')} onPress={onClose} />
         </>
       }
     >
       {reason === 'microphoneDenied' && <PermissionBanner name="microphone" />}
       <Column align="center" justify="center" gap="xl" style={styles.stage}>
-        <View>
+        <View style={styles.avatar}>
           <Avatar
             name={phone.seniorName}
             photoUrl={phone.photoUrl}
@@ -93,11 +100,13 @@ function CaregiverAction({ phone, reason }: { phone: PhoneResponse; reason: EndR
   if (reason === 'featureOff') {
     return <Button icon="settings" label={t('video.openSettings')} onPress={openSettings} />;
   }
-  return phone.number && NETWORK_REASONS.includes(reason) ? <CallButton phone={phone} /> : null;
+  if (!phone.number || !CELLULAR_FALLBACK_REASONS.includes(reason)) return null;
+  return <CallButton phone={phone} />;
 }
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  avatar: { borderWidth: 2, borderRadius: radius.pill, borderColor: callColors.avatarBorder },
   explanation: { alignSelf: 'stretch' },
   reasonBadge: {
     position: 'absolute',

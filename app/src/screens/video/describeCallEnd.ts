@@ -17,6 +17,7 @@ export const END_REASON_ICONS: Record<EndReason, IconName> = {
   featureOff: 'videocam-off',
   connectionLost: 'wifi-off',
   interrupted: 'call-end',
+  rateLimited: 'hourglass-top',
   appOffline: 'wifi-off',
   microphoneDenied: 'mic-off',
   mediaUnavailable: 'no-photography',

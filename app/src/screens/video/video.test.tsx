@@ -121,6 +121,22 @@ describe('a call that does not connect', () => {
     expect(screen.getByText(message)).toBeVisible();
   });
 
+  test('a rate-limited caller is told about the hourly limit', async () => {
+    app.socket.failEvent('video:start', 'rateLimited');
+
+    await openCallScreen();
+
+    expect(await screen.findByText(/reached the hourly limit/)).toBeVisible();
+  });
+
+  test('a rate-limited caregiver is offered a cellular call', async () => {
+    app.socket.failEvent('video:start', 'rateLimited');
+
+    await openCallScreen();
+
+    expect(await screen.findByRole('button', { name: 'Call Rose' })).toBeVisible();
+  });
+
   test('Call anyway confirms the quiet hours', async () => {
     await refuseCall({ reason: 'quietHoursUnconfirmed' });
 

@@ -47,6 +47,11 @@ export const video = {
       title: 'Call interrupted',
       message: "{{name}}'s phone had to end the call. Try again later.",
     },
+    rateLimited: {
+      title: 'Too many video calls',
+      message:
+        "You've reached the hourly limit. Try again in an hour. An ordinary phone call still works.",
+    },
     appOffline: {
       title: "You're offline",
       message: 'Check your own Wi-Fi or mobile data. An ordinary phone call may still get through.',

@@ -58,6 +58,11 @@ export const video: typeof en.video = {
       title: 'Chamada interrompida',
       message: 'O telemóvel de {{name}} teve de terminar a chamada. Tente mais tarde.',
     },
+    rateLimited: {
+      title: 'Demasiadas videochamadas',
+      message:
+        'Atingiu o limite por hora. Tente daqui a uma hora. Uma chamada normal continua a funcionar.',
+    },
     appOffline: {
       title: 'Está sem ligação',
       message: 'Verifique o seu Wi-Fi ou os dados móveis. Uma chamada normal ainda pode funcionar.',
