@@ -34,6 +34,11 @@ const fillContactList: ServerAction = async (owner, phone) => {
   }
 };
 
+const addAddressBookContacts: ServerAction = async (owner, phone) => {
+  await createContact(phone.id, { name: 'Alice', number: '+12025550161' }, owner.requestOptions);
+  await createContact(phone.id, { name: 'Ben', number: '+12025550163' }, owner.requestOptions);
+};
+
 function editInCommandMode(commandMode: 'apply' | 'hold' | 'fail'): ServerAction {
   return async (owner, phone) => {
     await phone.device.setCommandMode(commandMode);
@@ -140,6 +145,11 @@ export const SCENARIOS: Partial<Record<ScreenName, Record<string, Scenario>>> = 
         'Add 2 contacts',
       ],
       expectedText: '1 of 2 added',
+    },
+    'existing-contacts': {
+      arrange: addAddressBookContacts,
+      steps: [pressFirst('checkbox', 'Ben')],
+      expectedText: 'On the phone as Ben',
     },
     refused: REFUSED,
     'no-match': { steps: [fillField('Search by name or number', 'zzz')], expectedText: 'No one' },

@@ -18,6 +18,10 @@ export function matchesQuery(foldedText: string, query: string): boolean {
     .every((word) => foldedText.includes(word));
 }
 
+export function extractDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
 /** A name without letters, such as a phone number, gives "#". */
 export function getInitials(name: string): string {
   const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);

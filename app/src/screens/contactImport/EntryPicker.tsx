@@ -75,6 +75,7 @@ export function EntryPicker({ onImport, ...header }: EntryPickerProps) {
           <ListGroupItem index={index} count={matches.length}>
             <EntryRow
               entry={entry}
+              contacts={contactList?.items}
               selectedNumber={candidates.find(({ entryId }) => entryId === entry.id)?.number}
               isFull={isFull}
               onSelectNumber={selectNumber}

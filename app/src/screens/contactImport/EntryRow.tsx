@@ -2,7 +2,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { ContactResponse } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Photo } from '@/components/Photo';
 import { Column } from '@/components/Stack';
@@ -10,8 +12,12 @@ import { useAddressBookPhoto } from '@/queries/addressBook';
 import type { AddressBookEntry } from '@/services/addressBook';
 import { radius, sizes, spacing } from '@/styles/metrics';
 
+import { findExistingContact } from './findExistingContact';
+
 interface EntryRowProps {
   entry: AddressBookEntry;
+  /** The managed phone's contacts. Undefined until they are loaded. */
+  contacts: ContactResponse[] | undefined;
   selectedNumber: string | undefined;
   isFull: boolean;
   onSelectNumber: (entry: AddressBookEntry, number: string | null) => void;
@@ -19,6 +25,7 @@ interface EntryRowProps {
 
 export const EntryRow = memo(function EntryRow({
   entry,
+  contacts,
   selectedNumber,
   isFull,
   onSelectNumber,
@@ -27,6 +34,7 @@ export const EntryRow = memo(function EntryRow({
   const isSelected = selectedNumber !== undefined;
   const firstNumber = entry.numbers[0]?.number ?? null;
   const numberCount = entry.numbers.length;
+  const isExpanded = isSelected && numberCount > 1;
   const name = entry.name || t('contactImport.noName');
   const detail = numberCount > 1 ? t('contactImport.numbers', { numberCount }) : firstNumber;
 
@@ -43,11 +51,19 @@ export const EntryRow = memo(function EntryRow({
             <Avatar name={entry.name || '#'} photoUrl={null} />
           )
         }
+        footer={
+          !isExpanded && (
+            <ExistingContactBadge
+              contacts={contacts}
+              numbers={entry.numbers.map(({ number }) => number)}
+            />
+          )
+        }
         isSelected={isSelected}
         disabled={!isSelected && (isFull || firstNumber === null)}
         onPress={() => onSelectNumber(entry, isSelected ? null : firstNumber)}
       />
-      {isSelected && numberCount > 1 && (
+      {isExpanded && (
         <Column
           role="radiogroup"
           aria-label={t('contactImport.chooseNumber', { name })}
@@ -58,6 +74,7 @@ export const EntryRow = memo(function EntryRow({
               key={number}
               title={number}
               detail={label}
+              footer={<ExistingContactBadge contacts={contacts} numbers={[number]} />}
               isSelected={number === selectedNumber}
               onPress={() => onSelectNumber(entry, number)}
             />
@@ -67,6 +84,19 @@ export const EntryRow = memo(function EntryRow({
     </>
   );
 });
+
+interface ExistingContactBadgeProps extends Pick<EntryRowProps, 'contacts'> {
+  numbers: string[];
+}
+
+function ExistingContactBadge({ contacts, numbers }: ExistingContactBadgeProps) {
+  const { t } = useTranslation();
+  const contact = numbers.map((number) => findExistingContact(contacts, number)).find(Boolean);
+  if (!contact) return null;
+  return (
+    <Badge icon="how-to-reg" label={t('contactImport.existingContact', { name: contact.name })} />
+  );
+}
 
 /** A photo is read only once its entry is selected. */
 function EntryPhoto({ entry }: { entry: AddressBookEntry }) {

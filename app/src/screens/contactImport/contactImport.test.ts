@@ -59,6 +59,33 @@ test('an entry without a number cannot be selected', async () => {
   expect(await findEntry('Cleo')).toBeDisabled();
 });
 
+describe('a number that is already on the phone', () => {
+  const EXISTING_NUMBER = '202 555 0133';
+
+  async function renderEntry(...numbers: string[]) {
+    const { services, renderImport } = createImportApp(1);
+    services.addressBook.listEntries.mockResolvedValue([
+      buildAddressBookEntry('Grandson', ...numbers),
+    ]);
+    await renderImport();
+  }
+
+  test("marks its entry with the contact's name", async () => {
+    await renderEntry(EXISTING_NUMBER);
+
+    expect(await findEntry('On the phone as Leo')).toHaveTextContent(/Grandson/);
+  });
+
+  test("is the one marked among a selected entry's numbers", async () => {
+    await renderEntry('202 555 0199', EXISTING_NUMBER);
+
+    await selectEntry('Grandson');
+
+    const markedOption = await screen.findByRole('radio', { name: /On the phone as Leo/ });
+    expect(markedOption).toHaveTextContent(EXISTING_NUMBER, { exact: false });
+  });
+});
+
 test('an entry whose photo is unreadable is added without it', async () => {
   const { services, renderImport } = createImportApp();
   services.addressBook.getPhotoUri.mockRejectedValue(new Error('unreadable'));

@@ -1,5 +1,5 @@
 import type { AddressBookEntry } from '@/services/addressBook';
-import { foldText } from '@/utils/text';
+import { extractDigits, foldText } from '@/utils/text';
 
 interface IndexedEntry extends AddressBookEntry {
   searchText: string;
@@ -21,9 +21,7 @@ export function searchEntries(entries: IndexedEntry[], query: string): IndexedEn
 
 function indexEntry(entry: AddressBookEntry): IndexedEntry {
   // Android lists a number once for each account that synchronizes it.
-  const numbersByDigits = new Map(
-    entry.numbers.map((item) => [item.number.replace(/\D/g, ''), item]),
-  );
+  const numbersByDigits = new Map(entry.numbers.map((item) => [extractDigits(item.number), item]));
   return {
     ...entry,
     numbers: [...numbersByDigits.values()],

@@ -15,6 +15,7 @@ export const contactImport = {
   noName: 'No name',
   noNumber: 'No phone number',
   numbers: '{{numberCount}} numbers',
+  existingContact: 'On the phone as {{name}}',
   chooseNumber: 'Number for {{name}}',
   choose: 'Choose who to add',
   add_one: 'Add {{count}} contact',

@@ -18,6 +18,7 @@ export const contactImport: typeof en.contactImport = {
   noName: 'Sem nome',
   noNumber: 'Sem número de telefone',
   numbers: '{{numberCount}} números',
+  existingContact: 'No telemóvel como {{name}}',
   chooseNumber: 'Número de {{name}}',
   choose: 'Escolha quem adicionar',
   add_one: 'Adicionar {{count}} contacto',
