@@ -67,6 +67,7 @@ const failContactRequests: Step = async (page) => {
 
 const TYPE_CONTACT = [fillField('Name', 'Ana'), fillField('Phone number', '202 555 0143')];
 const CHOOSE_AUDIO = pressFirst('radio', 'Note with audio');
+const CHOOSE_LONG_NAME = pressFirst('checkbox', 'Maria da Conceição');
 const PENDING = { arrange: editInCommandMode('hold'), expectedText: 'Pending on phone' };
 const FAILED = { arrange: editInCommandMode('fail'), expectedText: 'Not applied' };
 const REFUSED = { hasRefusedPermissions: true, expectedText: /Open settings/i };
@@ -150,6 +151,11 @@ export const SCENARIOS: Partial<Record<ScreenName, Record<string, Scenario>>> = 
       arrange: addAddressBookContacts,
       steps: [pressFirst('checkbox', 'Ben')],
       expectedText: 'On the phone as Ben',
+    },
+    'long-name': { steps: [CHOOSE_LONG_NAME], expectedText: 'will be shortened' },
+    'truncated-name': {
+      steps: [CHOOSE_LONG_NAME, 'Add 1 contact'],
+      expectedText: 'Name shortened',
     },
     refused: REFUSED,
     'no-match': { steps: [fillField('Search by name or number', 'zzz')], expectedText: 'No one' },

@@ -8,11 +8,13 @@ import { Badge } from '@/components/Badge';
 import { ChoiceRow } from '@/components/ChoiceRow';
 import { Photo } from '@/components/Photo';
 import { Column } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { useAddressBookPhoto } from '@/queries/addressBook';
 import type { AddressBookEntry } from '@/services/addressBook';
 import { radius, sizes, spacing } from '@/styles/metrics';
 
 import { findExistingContact } from './findExistingContact';
+import { truncateName } from './truncateName';
 
 interface EntryRowProps {
   entry: AddressBookEntry;
@@ -52,12 +54,15 @@ export const EntryRow = memo(function EntryRow({
           )
         }
         footer={
-          !isExpanded && (
-            <ExistingContactBadge
-              contacts={contacts}
-              numbers={entry.numbers.map(({ number }) => number)}
-            />
-          )
+          <>
+            {isSelected && <TruncationNotice name={entry.name} />}
+            {!isExpanded && (
+              <ExistingContactBadge
+                contacts={contacts}
+                numbers={entry.numbers.map(({ number }) => number)}
+              />
+            )}
+          </>
         }
         isSelected={isSelected}
         disabled={!isSelected && (isFull || firstNumber === null)}
@@ -84,6 +89,17 @@ export const EntryRow = memo(function EntryRow({
     </>
   );
 });
+
+function TruncationNotice({ name }: { name: string }) {
+  const { t } = useTranslation();
+  const truncatedName = truncateName(name);
+  if (truncatedName === name) return null;
+  return (
+    <Text variant="detail" color="warning">
+      {t('contactImport.nameTooLong', { name: truncatedName })}
+    </Text>
+  );
+}
 
 interface ExistingContactBadgeProps extends Pick<EntryRowProps, 'contacts'> {
   numbers: string[];

@@ -74,12 +74,18 @@ function isNumberMalformed(error: unknown): boolean {
 }
 
 /** Opens the contact's form, and follows the edits made there. */
-function AddedContactRow({ contact: importedContact, isUnnamed, hasPhotoFailed }: AddedContact) {
+function AddedContactRow({
+  contact: importedContact,
+  isUnnamed,
+  isNameTruncated,
+  hasPhotoFailed,
+}: AddedContact) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: phoneId } = useCurrentPhone();
   const contacts = useContacts(phoneId).data?.items;
   const contact = contacts?.find(({ id }) => id === importedContact.id) ?? importedContact;
+  const hasImportedName = contact.name === importedContact.name;
   const photoLabel = t(hasPhotoFailed ? 'contactImport.photoFailed' : 'contactImport.addPhoto');
   return (
     <ListRow
@@ -88,8 +94,11 @@ function AddedContactRow({ contact: importedContact, isUnnamed, hasPhotoFailed }
       leading={<Avatar name={contact.name} photoUrl={contact.photoUrl} />}
       footer={
         <Row wrap gap="xs">
-          {isUnnamed && contact.name === importedContact.name && (
+          {isUnnamed && hasImportedName && (
             <Badge tone="warning" icon="edit" label={t('contactImport.addName')} />
+          )}
+          {isNameTruncated && hasImportedName && (
+            <Badge tone="warning" icon="edit" label={t('contactImport.nameTruncated')} />
           )}
           {contact.photoUrl === null && (
             <Badge

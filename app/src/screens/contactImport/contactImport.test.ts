@@ -86,6 +86,43 @@ describe('a number that is already on the phone', () => {
   });
 });
 
+describe('name truncation', () => {
+  async function selectLongName() {
+    const { services, renderImport } = createImportApp();
+    services.addressBook.listEntries.mockResolvedValue([
+      buildAddressBookEntry('Maria da Conceição Albuquerque de Vasconcelos', '202 555 0167'),
+    ]);
+    await renderImport();
+    await selectEntry('Maria');
+  }
+
+  test('is previewed before the import', async () => {
+    await selectLongName();
+
+    expect(
+      screen.getByText(/shortened to “Maria da Conceição Albuquerque de Vascon”/),
+    ).toBeVisible();
+  });
+
+  test('is flagged in the summary', async () => {
+    await selectLongName();
+
+    await pressButton('Add 1 contact');
+
+    expect(await screen.findByText('Name shortened')).toBeVisible();
+  });
+
+  test('is not flagged for a name within the limit', async () => {
+    await createImportApp().renderImport();
+    await selectEntry('Ana');
+
+    await pressButton('Add 1 contact');
+
+    await screen.findByText('1 contact added');
+    expect(screen.queryByText('Name shortened')).toBeNull();
+  });
+});
+
 test('an entry whose photo is unreadable is added without it', async () => {
   const { services, renderImport } = createImportApp();
   services.addressBook.getPhotoUri.mockRejectedValue(new Error('unreadable'));

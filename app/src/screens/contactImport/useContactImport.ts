@@ -14,6 +14,7 @@ export interface AddedContact {
   contact: ContactResponse;
   /** The entry had no name, so its number stands in for one. */
   isUnnamed: boolean;
+  isNameTruncated: boolean;
   hasPhotoFailed: boolean;
 }
 
@@ -47,7 +48,8 @@ export function useContactImport(phoneId: string) {
     }
   }
 
-  async function addContact({ entryId, contactId, name, number }: ImportCandidate) {
+  async function addContact(candidate: ImportCandidate): Promise<AddedContact> {
+    const { entryId, contactId, name, isNameTruncated, number } = candidate;
     const { photoUrl, hasPhotoFailed } = await copyPhoto(entryId);
     const contact = await saveContact.mutateAsync({
       id: contactId,
@@ -57,7 +59,7 @@ export function useContactImport(phoneId: string) {
       regionCode: getRegionCode(),
       photoUrl,
     });
-    return { contact, isUnnamed: name === number, hasPhotoFailed };
+    return { contact, isUnnamed: name === number, isNameTruncated, hasPhotoFailed };
   }
 
   async function importCandidates(candidates: ImportCandidate[]): Promise<ImportResult> {

@@ -3,13 +3,14 @@ import { useCallback, useState } from 'react';
 
 import type { AddressBookEntry } from '@/services/addressBook';
 
-const MAX_NAME_LENGTH = 40;
+import { truncateName } from './truncateName';
 
 export interface ImportCandidate {
   entryId: string;
   /** Fixed on selection, so that a retry after a lost response creates no second contact. */
   contactId: string;
   name: string;
+  isNameTruncated: boolean;
   number: string;
 }
 
@@ -29,7 +30,8 @@ export function useImportSelection() {
 }
 
 function buildCandidate(entry: AddressBookEntry, number: string): ImportCandidate {
-  const characters = Array.from(entry.name || number);
-  const name = characters.slice(0, MAX_NAME_LENGTH).join('');
-  return { entryId: entry.id, contactId: randomUUID(), name, number };
+  const fullName = entry.name || number;
+  const name = truncateName(fullName);
+  const isNameTruncated = name !== fullName;
+  return { entryId: entry.id, contactId: randomUUID(), name, isNameTruncated, number };
 }

@@ -16,6 +16,7 @@ export const contactImport = {
   noNumber: 'No phone number',
   numbers: '{{numberCount}} numbers',
   existingContact: 'On the phone as {{name}}',
+  nameTooLong: 'The name will be shortened to “{{name}}”. You can edit it next.',
   chooseNumber: 'Number for {{name}}',
   choose: 'Choose who to add',
   add_one: 'Add {{count}} contact',
@@ -30,6 +31,7 @@ export const contactImport = {
   added: 'Added',
   notAdded: 'Not added',
   addName: 'Add a name',
+  nameTruncated: 'Name shortened',
   addPhoto: 'Add a photo',
   photoFailed: "The photo couldn't be copied",
 };

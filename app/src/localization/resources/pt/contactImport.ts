@@ -19,6 +19,7 @@ export const contactImport: typeof en.contactImport = {
   noNumber: 'Sem número de telefone',
   numbers: '{{numberCount}} números',
   existingContact: 'No telemóvel como {{name}}',
+  nameTooLong: 'O nome será encurtado para «{{name}}». Pode editá-lo a seguir.',
   chooseNumber: 'Número de {{name}}',
   choose: 'Escolha quem adicionar',
   add_one: 'Adicionar {{count}} contacto',
@@ -33,6 +34,7 @@ export const contactImport: typeof en.contactImport = {
   added: 'Adicionados',
   notAdded: 'Não adicionados',
   addName: 'Adicionar nome',
+  nameTruncated: 'Nome encurtado',
   addPhoto: 'Adicionar foto',
   photoFailed: 'Não foi possível copiar a foto',
 };
