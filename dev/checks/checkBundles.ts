@@ -1,29 +1,20 @@
 // Checks the release bundles that `expo export` wrote to app/dist.
 import assert from 'node:assert/strict';
-import { readFileSync, statSync } from 'node:fs';
-import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
-const EXPORT_DIRECTORY = path.join(__dirname, '../../app/dist');
+import licenses from '../../app/assets/licenses/generated.json';
+import { collectLicenses } from '../licenses/collectLicenses';
+import { readReleaseBundles } from '../releaseBundles';
+
 const MAX_BYTECODE_BYTES = 6_000_000;
 // Three weights of Urbanist, and Material Icons.
 const EXPECTED_FONT_COUNT = 4;
 const DEVELOPMENT_SOURCE =
   /^\/?(dev|e2e|server|app\/test)\/|node_modules\/(react-native-web|react-dom|maplibre-gl|pmtiles)\//;
 
-interface ExportMetadata {
-  fileMetadata: Record<'ios' | 'android', { bundle: string; assets: { ext: string }[] }>;
-}
+const bundles = readReleaseBundles();
 
-function readExportedJson<Content>(fileName: string): Content {
-  return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, fileName), 'utf8')) as Content;
-}
-
-const { fileMetadata } = readExportedJson<ExportMetadata>('metadata.json');
-
-for (const platform of ['ios', 'android'] as const) {
-  const { bundle, assets } = fileMetadata[platform];
-  const { sources } = readExportedJson<{ sources: string[] }>(`${bundle}.map`);
-  const byteCount = statSync(path.join(EXPORT_DIRECTORY, bundle)).size;
+for (const { platform, sources, assets, byteCount } of bundles) {
   const fontCount = assets.filter(({ ext }) => ext === 'ttf').length;
 
   assert(sources.includes('/app/src/App.tsx'), 'source paths are not relative to the repository');
@@ -35,3 +26,8 @@ for (const platform of ['ios', 'android'] as const) {
   assert.equal(fontCount, EXPECTED_FONT_COUNT);
   console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB, ${fontCount} fonts, no dev code`);
 }
+
+assert(
+  isDeepStrictEqual(licenses, collectLicenses(bundles)),
+  'license texts are out of date: run "npm run generate:licenses --workspace dev"',
+);

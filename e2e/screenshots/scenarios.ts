@@ -110,6 +110,7 @@ export const SCENARIOS: Partial<Record<ScreenName, Record<string, Scenario>>> = 
   },
   AlertChannels: { refused: REFUSED },
   Account: { confirmation: { steps: ['Sign out everywhere'], expectedText: 'All your devices' } },
+  About: { licenses: { expectedText: 'Open-source libraries' } },
   ChangePassword: { invalid: { steps: ['Save password'], expectedText: /Use at least|fill this/ } },
   Dashboard: {
     'phone-offline': { arrange: disconnectPhone, expectedText: 'Last seen' },

@@ -54,6 +54,7 @@ const ROUTES = {
   AlertChannels: { steps: [openAccountTab, 'How alerts reach you'], resource: '/channels' },
   DeleteAccount: { steps: [openAccountTab, 'Delete account'], resource: '/members' },
   About: { steps: [openAccountTab, 'About Kinline'] },
+  License: { steps: [openAccountTab, 'About Kinline', 'Urbanist'] },
 
   Dashboard: { steps: [openPhone], hasEmptyState: true, hasMap: true },
   Contacts: defineList('/contacts', 'Contacts'),

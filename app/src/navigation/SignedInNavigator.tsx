@@ -5,6 +5,7 @@ import { AboutScreen } from '@/screens/account/AboutScreen';
 import { ChangePasswordScreen } from '@/screens/account/ChangePasswordScreen';
 import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { EditProfileScreen } from '@/screens/account/EditProfileScreen';
+import { LicenseScreen } from '@/screens/account/LicenseScreen';
 import { ActivityScreen } from '@/screens/activity/ActivityScreen';
 import { AlertChannelsScreen } from '@/screens/alertChannels/AlertChannelsScreen';
 import { AuditLogScreen } from '@/screens/auditLog/AuditLogScreen';
@@ -58,6 +59,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="AlertChannels" component={AlertChannelsScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="License" component={LicenseScreen} />
 
       <Stack.Group screenLayout={({ children }) => <PhoneScope>{children}</PhoneScope>}>
         <Stack.Screen name="Dashboard" component={DashboardScreen} />

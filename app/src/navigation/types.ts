@@ -23,6 +23,7 @@ export type RootStackParamList = {
   AlertChannels: undefined;
   DeleteAccount: undefined;
   About: undefined;
+  License: { creditName: string };
 
   Dashboard: PhoneParams;
   Contacts: PhoneParams;

@@ -1,22 +1,18 @@
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Linking, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Icon } from '@/components/Icon';
 import { ListGroup, ListGroupItem, SectionTitle } from '@/components/ListGroup';
-import { RowContent } from '@/components/ListRow';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { Column } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/Toast';
-import { Touchable } from '@/components/Touchable';
 import { useScrollProps } from '@/components/useScrollProps';
 import { radius, spacing } from '@/styles/metrics';
-import { joinDetails } from '@/utils/text';
 import logo from '@assets/logo.png';
 
+import { CreditRow } from './CreditRow';
 import { ASSET_CREDITS, LIBRARY_CREDITS } from './credits';
 
 export function AboutScreen() {
@@ -39,12 +35,11 @@ export function AboutScreen() {
         message={t('account.about.disclaimerMessage')}
       />
       <ListGroup title={t('account.about.credits')}>
-        {ASSET_CREDITS.map(({ name, usage, license, url }) => (
+        {ASSET_CREDITS.map((credit) => (
           <CreditRow
-            key={name}
-            name={name}
-            detail={joinDetails(t(`account.about.usage.${usage}`), license)}
-            url={url}
+            key={credit.name}
+            credit={credit}
+            usage={t(`account.about.usage.${credit.usage}`)}
           />
         ))}
       </ListGroup>
@@ -61,27 +56,11 @@ export function AboutScreen() {
         ListHeaderComponent={header}
         renderItem={({ item, index }) => (
           <ListGroupItem index={index} count={LIBRARY_CREDITS.length}>
-            <CreditRow name={item.name} detail={item.license} url={item.url} />
+            <CreditRow credit={item} />
           </ListGroupItem>
         )}
       />
     </ScreenFrame>
-  );
-}
-
-function CreditRow({ name, detail, url }: { name: string; detail: string; url: string }) {
-  const { t } = useTranslation();
-  function openLink() {
-    Linking.openURL(url).catch(() => showToast(t('account.about.linkFailed', { url }), 'error'));
-  }
-  return (
-    <Touchable role="link" onPress={openLink}>
-      <RowContent
-        title={name}
-        detail={detail}
-        trailing={<Icon name="open-in-new" color="textMuted" size={18} />}
-      />
-    </Touchable>
   );
 }
 

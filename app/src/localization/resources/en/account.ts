@@ -75,6 +75,7 @@ export const account = {
       'Alerts need battery and a network, and can be late. If someone is in danger, call the emergency number.',
     credits: 'Licences and credits',
     libraries: 'Open-source libraries',
+    licenseIntroduction: 'Kinline includes {{name}} under this licence.',
     linkFailed: "The page didn't open. Its address is {{url}}",
     usage: {
       streets: 'Street maps',
@@ -83,6 +84,8 @@ export const account = {
       mapFont: 'Map typeface',
       appFont: 'App typeface',
       icons: 'Icons by Google',
+      mapRenderer: 'Map display',
+      videoCalls: 'Video calls',
       portraits: 'Portraits by Pablo Stanley',
     },
   },

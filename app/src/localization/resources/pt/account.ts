@@ -77,6 +77,8 @@ export const account: typeof en.account = {
       'Os alertas precisam de bateria e de rede, e podem atrasar-se. Se alguém estiver em perigo, ligue para o número de emergência.',
     credits: 'Licenças e créditos',
     libraries: 'Bibliotecas de código aberto',
+    licenseIntroduction:
+      'O Kinline inclui {{name}} ao abrigo desta licença, no original em inglês.',
     linkFailed: 'A página não abriu. O endereço é {{url}}',
     usage: {
       streets: 'Mapas de ruas',
@@ -85,6 +87,8 @@ export const account: typeof en.account = {
       mapFont: 'Letra dos mapas',
       appFont: 'Letra da aplicação',
       icons: 'Ícones da Google',
+      mapRenderer: 'Desenho dos mapas',
+      videoCalls: 'Videochamadas',
       portraits: 'Retratos de Pablo Stanley',
     },
   },
