@@ -5,6 +5,7 @@ import { waitUntilLoaded } from './support/display';
 import { test } from './support/fixtures';
 import { runSteps } from './support/steps';
 import { getVisibleText } from '../support/navigation';
+import { waitUntilSimulatorConnected } from '../support/simulator';
 
 const REFUSED_PERMISSIONS = {
   permissions: {
@@ -17,9 +18,16 @@ const REFUSED_PERMISSIONS = {
 
 for (const [screenName, screen] of Object.entries(SCREENS)) {
   for (const [stateName, scenario] of Object.entries(SCENARIOS[screenName as ScreenName] ?? {})) {
-    test(`${screenName}: ${stateName}`, async ({ owner, phone, newFamily, openScreen }) => {
+    test(`${screenName}: ${stateName}`, async ({
+      owner,
+      phone,
+      newFamily,
+      openScreen,
+      openSimulator,
+    }) => {
       const storage = scenario.hasRefusedPermissions ? REFUSED_PERMISSIONS : screen.storage;
       await scenario.arrange?.(owner, phone);
+      if (scenario.hasSimulatorPage) await waitUntilSimulatorConnected(await openSimulator(phone));
       const page = await openScreen({ ...screen, storage }, newFamily);
       await waitUntilLoaded(page);
       await scenario.editConcurrently?.(owner, phone);

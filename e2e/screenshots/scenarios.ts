@@ -1,7 +1,9 @@
 // States of single screens. Each starts from a phone that has just been paired.
 import { createContact } from '@/api/generated/contacts';
-import { deletePhone } from '@/api/generated/pairing';
+import { deletePhone, updatePhone } from '@/api/generated/pairing';
+import { getPhone } from '@/api/generated/phones';
 import { createReminder } from '@/api/generated/reminders';
+import type { CaregiverPhone } from '@/api/types';
 
 import type { ScreenName } from './screens';
 import { waitUntilRendered } from './support/display';
@@ -12,6 +14,7 @@ import { recordCall } from '../support/callRecords';
 import type { TestPhone } from '../support/fixtures';
 import { goBack } from '../support/navigation';
 import { addContact, changeSettings } from '../support/simulator';
+import { exhaustVideoCallLimit, expectDecodedFrames } from '../support/videoCalls';
 
 type ServerAction = (owner: TestAccount, phone: TestPhone) => Promise<unknown>;
 
@@ -21,6 +24,8 @@ interface Scenario {
   /** Runs once the screen is open, as another caregiver's edit would. */
   editConcurrently?: ServerAction;
   hasRefusedPermissions?: boolean;
+  /** Opens the simulator page, because the headless simulator has no media. */
+  hasSimulatorPage?: boolean;
   steps?: Step[];
   expectedText: string | RegExp;
 }
@@ -58,6 +63,13 @@ const disconnectPhone: ServerAction = async (_owner, { device }) => {
 const removePhone: ServerAction = (owner, phone) => deletePhone(phone.id, owner.requestOptions);
 const dialEmergencyNumber: ServerAction = (_owner, phone) =>
   recordCall(phone, { direction: 'out', number: '911' });
+
+const enableVideoAutoAnswer: ServerAction = (owner, phone) =>
+  changeSettings(owner, phone, { autoAnswer: true, autoAnswerVideo: true, autoAnswerDelaySec: 0 });
+const setOwnNumber: ServerAction = async ({ requestOptions }, phone) => {
+  const storedPhone = (await getPhone(phone.id, requestOptions)) as CaregiverPhone;
+  await updatePhone(phone.id, { ...storedPhone, number: '+12025550100' }, requestOptions);
+};
 
 const holdContactRequests: Step = (page) => holdRequests(page, '/contacts');
 const failContactRequests: Step = async (page) => {
@@ -206,5 +218,18 @@ export const SCENARIOS: Partial<Record<ScreenName, Record<string, Scenario>>> = 
     refused: REFUSED,
     'phone-offline': { arrange: disconnectPhone, expectedText: 'Phone offline' },
     ringing: { expectedText: 'Ringing…' },
+    connected: {
+      arrange: enableVideoAutoAnswer,
+      hasSimulatorPage: true,
+      steps: [(page) => expectDecodedFrames(page, "Rose's video")],
+      expectedText: 'Hang up',
+    },
+    'rate-limited': {
+      arrange: async (owner, phone) => {
+        await setOwnNumber(owner, phone);
+        await exhaustVideoCallLimit(owner, phone);
+      },
+      expectedText: 'Too many video calls',
+    },
   },
 };

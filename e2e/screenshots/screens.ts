@@ -100,6 +100,10 @@ const SHEETS_AND_EDITORS = {
   ActivityMonth: { steps: [openPhone, 'Activity', pressFirst('radio', '30 days')] },
   ContactEditor: { steps: [openPhone, 'Contacts', pressFirst('button', /^(Leo|Bartholomew)/)] },
   ReminderEditor: { steps: [openPhone, 'Reminders', pressFirst('button', /Every day/)] },
+  GeofenceEditor: {
+    steps: [openPhone, 'Map', 'Safe places', pressFirst('button', /^(Home|Saint)/)],
+    hasMap: true,
+  },
 } satisfies Record<string, ScreenDefinition>;
 
 const COMANAGER_SCREENS = {

@@ -7,6 +7,7 @@ import type { SettingsUpdateRequest } from '@/api/types';
 
 import type { TestAccount } from './api';
 import type { TestPhone } from './fixtures';
+import { getVisibleText } from './navigation';
 
 export function getPhoneScreen(page: Page): Locator {
   return page.getByRole('region', { name: 'Phone screen' });
@@ -22,6 +23,11 @@ export function getSpeechLog(page: Page): Locator {
 
 export function getPairingCode(page: Page): Locator {
   return getPhoneScreen(page).getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/);
+}
+
+export async function waitUntilSimulatorConnected(page: Page): Promise<void> {
+  // The name comes with the configuration, which is loaded once the socket is connected.
+  await expect(getVisibleText(page, /^Rose's phone ·/)).toBeVisible();
 }
 
 /**

@@ -7,12 +7,13 @@ import type { SettingsUpdateRequest } from '@/api/types';
 import { addMember, backdateDevice, type TestAccount } from '../support/api';
 import { expect, test as baseTest, type TestPhone } from '../support/fixtures';
 import { getVisibleText, openDashboard, pressButton } from '../support/navigation';
+import { waitUntilSimulatorConnected } from '../support/simulator';
+import { exhaustVideoCallLimit, expectDecodedFrames } from '../support/videoCalls';
 
 const test = baseTest.extend<{ simulator: Page }>({
   simulator: async ({ phone, openSimulator }, provideFixture) => {
     const simulator = await openSimulator(phone);
-    // The name comes with the configuration, which is loaded once the socket is connected.
-    await expect(getVisibleText(simulator, /^Rose's phone ·/)).toBeVisible();
+    await waitUntilSimulatorConnected(simulator);
     await provideFixture(simulator);
   },
 });
@@ -24,11 +25,6 @@ async function startCall(page: Page): Promise<void> {
 
 async function expectHeading(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-}
-
-async function expectDecodedFrames(page: Page, label: string): Promise<void> {
-  const countFrames = (video: HTMLVideoElement) => video.getVideoPlaybackQuality().totalVideoFrames;
-  await expect.poll(() => page.getByLabel(label).evaluate(countFrames)).toBeGreaterThan(3);
 }
 
 /** Returns a function that reads the local tracks' states, also after the self view is gone. */
@@ -191,6 +187,15 @@ test('a second caller is told that the phone is busy', async ({ owner, phone, op
   await openDashboard(secondPage, 'Video call');
 
   await expectHeading(secondPage, 'On another call');
+});
+
+test('a caller over the hourly limit is told so', async ({ owner, phone, openApp }) => {
+  await exhaustVideoCallLimit(owner, phone);
+  const page = await openApp(owner);
+
+  await openDashboard(page, 'Video call');
+
+  await expectHeading(page, 'Too many video calls');
 });
 
 test('a phone that vanishes during a call is not left busy', async ({
