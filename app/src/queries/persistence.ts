@@ -2,11 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 
 import { getSession } from '@/stores/session';
 
 const STORAGE_KEY = 'queryCache';
+/** Changing it discards stored caches, which is needed when the shape of cached data changes. */
+const FORMAT_VERSION = '1.0.0';
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 export function createPersistOptions(
@@ -26,7 +27,7 @@ export function createPersistOptions(
   return {
     persister,
     maxAge: MAX_AGE_MS,
-    buster: `${Constants.expoConfig?.version}:${accountId}`,
+    buster: `${FORMAT_VERSION}:${accountId}`,
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, which is every query when offline.
       shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
