@@ -23,7 +23,7 @@ def create_app(config: Config, gateways: Gateways) -> APIFlask:
     app = APIFlask(
         "kinline",
         title="Kinline",
-        version="1.0.0",
+        version="1.1.0",
         docs_path=None,
         static_folder=None,  # type: ignore[arg-type]
     )
