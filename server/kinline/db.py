@@ -5,7 +5,7 @@ A request, a socket event and a task are one transaction each. Services add chan
 """
 
 import enum
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable
 from datetime import datetime
 from functools import wraps
 from typing import Annotated, Any, ClassVar, TypeVar, TypeVarTuple
@@ -14,27 +14,20 @@ from uuid import UUID, uuid4
 import structlog
 from flask import Flask, Response, current_app, g
 from sqlalchemy import (
-    ColumnClause,
     DateTime,
     Engine,
     Enum,
-    Executable,
     MetaData,
     Text,
-    bindparam,
-    literal_column,
 )
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 from kinline.clock import get_current_time
 from kinline.config import Config
-from kinline.engines import create_autocommit_engine, create_transactional_engine
+from kinline.engines import create_transactional_engine, init_autocommit_engine
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(default=get_current_time)]
-# This process's clock, which is read each time that the statement runs.
-CURRENT_TIME = bindparam("now", callable_=get_current_time, type_=DateTime(timezone=True))
 
 ArgumentsT = TypeVarTuple("ArgumentsT")
 ResultT = TypeVar("ResultT")
@@ -62,11 +55,6 @@ class Base(DeclarativeBase):
             values_callable=lambda members: [member.value for member in members],
         ),
     }
-
-
-def inline_enum(member: enum.StrEnum) -> ColumnClause[str]:
-    """Put `member` in the SQL text: a cached plan uses a partial index only for a constant."""
-    return literal_column(f"'{member.value}'")
 
 
 class Database:
@@ -98,27 +86,12 @@ db = Database()
 
 
 def init_database(app: Flask, config: Config) -> None:
+    init_autocommit_engine(app, config)
     engine = create_transactional_engine(config)
     app.extensions["database_engine"] = engine
-    app.extensions["database_autocommit_engine"] = create_autocommit_engine(config)
     app.extensions["database_sessionmaker"] = sessionmaker(engine, expire_on_commit=False)
     app.teardown_appcontext(_close_session)
     app.after_request(_commit_successful_request)
-
-
-def try_autocommit(statement: Executable, parameters: Mapping[str, object]) -> Sequence[Any] | None:
-    """Run `statement` outside the transaction, in one round trip, and return its first row.
-
-    None means no row or a stale connection. The caller must then do the work in `db.session`.
-    """
-    engine: Engine = current_app.extensions["database_autocommit_engine"]
-    try:
-        with engine.connect() as connection:
-            return connection.execute(statement, parameters).first()
-    except DBAPIError as error:
-        if error.connection_invalidated:
-            return None
-        raise
 
 
 def cache_until_commit(

@@ -1,6 +1,11 @@
 """The two connection pools of a process."""
 
-from sqlalchemy import Engine, create_engine
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from flask import Flask, current_app
+from sqlalchemy import Engine, Executable, create_engine
+from sqlalchemy.exc import DBAPIError
 
 from kinline.config import MIN_DATABASE_POOL_SIZE, Config
 
@@ -20,14 +25,29 @@ def create_transactional_engine(config: Config) -> Engine:
     )
 
 
-def create_autocommit_engine(config: Config) -> Engine:
+def init_autocommit_engine(app: Flask, config: Config) -> None:
     """Serves heartbeats and telemetry, so that a burst of them takes no connection from a dial."""
-    return _create_pooled_engine(
+    app.extensions["database_autocommit_engine"] = _create_pooled_engine(
         config,
         pool_size=AUTOCOMMIT_POOL_SIZE,
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
     )
+
+
+def try_autocommit(statement: Executable, parameters: Mapping[str, object]) -> Sequence[Any] | None:
+    """Run `statement` outside the transaction, in one round trip, and return its first row.
+
+    None means no row or a stale connection. The caller must then do the work in `db.session`.
+    """
+    engine: Engine = current_app.extensions["database_autocommit_engine"]
+    try:
+        with engine.connect() as connection:
+            return connection.execute(statement, parameters).first()
+    except DBAPIError as error:
+        if error.connection_invalidated:
+            return None
+        raise
 
 
 def _create_pooled_engine(config: Config, **options: object) -> Engine:

@@ -9,10 +9,11 @@ from sqlalchemy import ColumnElement, Select, bindparam, delete, select
 
 from kinline.clock import get_current_time
 from kinline.context import get_config
-from kinline.db import CURRENT_TIME, db
+from kinline.db import db
 from kinline.errors import UnauthenticatedError
 from kinline.modules.accounts.models import Account, AuthSession
 from kinline.realtime import ServerEvent, disconnect_room, publish_event
+from kinline.statements import CURRENT_TIME
 
 SESSION_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"

@@ -6,9 +6,10 @@ from sqlalchemy import Exists, Index, Uuid, exists, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from kinline.db import Base, CreationTime, UuidPrimaryKey, inline_enum
+from kinline.db import Base, CreationTime, UuidPrimaryKey
 from kinline.modules.accounts.models import Account, OptionalAccountForeignKey
 from kinline.modules.phones.models import ManagedPhone, PhoneForeignKey
+from kinline.statements import inline_enum
 
 
 class AlertKind(StrEnum):

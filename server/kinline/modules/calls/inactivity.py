@@ -6,11 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, exists, literal, select
 
-from kinline.db import CURRENT_TIME, db
+from kinline.db import db
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert, AlertKind
 from kinline.modules.alerts.service import resolve_alert
 from kinline.modules.calls.models import IS_COUNTED_CALL, CallRecord
 from kinline.modules.settings.models import PhoneSettings
+from kinline.statements import CURRENT_TIME
 
 NO_CALLS_CUTOFF = CURRENT_TIME - PhoneSettings.no_calls_days * literal(timedelta(days=1))
 # True for a `PhoneSettings` row whose phone has a counted call within `no_calls_days`.

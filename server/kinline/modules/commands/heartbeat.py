@@ -3,7 +3,8 @@
 from sqlalchemy import func, select
 
 from kinline.clock import get_current_time
-from kinline.db import db, try_autocommit
+from kinline.db import db
+from kinline.engines import try_autocommit
 from kinline.modules.commands.lifecycle import IS_PENDING
 from kinline.modules.commands.models import Command
 from kinline.modules.commands.schemas import HeartbeatResponse

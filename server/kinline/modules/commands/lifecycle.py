@@ -6,13 +6,14 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, select, update
 
 from kinline.clock import get_current_time
-from kinline.db import db, inline_enum
+from kinline.db import db
 from kinline.errors import NotFoundError
 from kinline.modules.commands.models import UNACKNOWLEDGED_STATUSES, Command, CommandStatus
 from kinline.modules.commands.schemas import CommandEvent, CommandResponse
 from kinline.modules.commands.service import get_sync_state
 from kinline.modules.phones.events import publish_to_caregivers
 from kinline.modules.phones.models import ManagedPhone
+from kinline.statements import inline_enum
 
 COMMAND_TIMEOUT = timedelta(minutes=5)
 IS_UNACKNOWLEDGED = Command.status.in_([inline_enum(status) for status in UNACKNOWLEDGED_STATUSES])

@@ -8,7 +8,7 @@ from flask import request
 from sqlalchemy import bindparam, select, update
 
 from kinline.clock import get_current_time
-from kinline.db import CURRENT_TIME, db
+from kinline.db import db
 from kinline.errors import ErrorCode, ForbiddenError, UnauthenticatedError
 from kinline.modules.accounts.models import AuthSession
 from kinline.modules.accounts.sessions import authenticate_account
@@ -18,6 +18,7 @@ from kinline.modules.devices.models import Device
 from kinline.modules.devices.service import hash_device_token
 from kinline.modules.phones.events import publish_phone_change
 from kinline.modules.phones.models import ONLINE_TIMEOUT, ManagedPhone
+from kinline.statements import CURRENT_TIME
 
 SELECT_DEVICE_ID = select(Device.id).where(Device.token_hash == bindparam("token_hash"))
 IS_DEVICE_PHONE = ManagedPhone.device_id == SELECT_DEVICE_ID.scalar_subquery()

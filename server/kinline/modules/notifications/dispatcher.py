@@ -13,7 +13,7 @@ from sqlalchemy import and_, bindparam, exists, or_, select
 
 from kinline.clock import get_current_time
 from kinline.context import get_gateways
-from kinline.db import CURRENT_TIME, commit_transaction, db, inline_enum
+from kinline.db import commit_transaction, db
 from kinline.emails import render_email
 from kinline.gateways.push import PushAlert, PushTarget
 from kinline.gateways.sms import SmsMessage
@@ -21,6 +21,7 @@ from kinline.modules.accounts.models import AuthSession
 from kinline.modules.accounts.sessions import IS_LIVE_SESSION
 from kinline.modules.notifications.models import Channel, Delivery, DeliveryStatus, PushToken
 from kinline.modules.phones.models import IS_ACTIVE_CAREGIVER, Membership
+from kinline.statements import CURRENT_TIME, inline_enum
 
 # A channel whose gateway hangs occupies at most this many threads and connections of a process.
 MAX_SENDERS_PER_CHANNEL = 3

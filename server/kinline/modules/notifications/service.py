@@ -40,7 +40,7 @@ class NotificationContent:
     phone_id: UUID | None = None
 
 
-# One statement with a JSON array takes half the time of one statement for each row.
+# One statement takes all the rows as a JSON array; `executemany` would run one for each row.
 _NEW_DELIVERIES = func.json_populate_recordset(
     literal_column("NULL::deliveries"), cast(bindparam("rows", type_=Text), JSON)
 ).table_valued(

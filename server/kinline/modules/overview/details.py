@@ -7,12 +7,13 @@ from uuid import UUID
 from sqlalchemy import DateTime, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from kinline.db import CURRENT_TIME, db
+from kinline.db import db
 from kinline.modules.alerts.models import IS_UNRESOLVED, Alert
 from kinline.modules.calls.models import IS_COUNTED_CALL, CallRecord
 from kinline.modules.calls.recent import EMERGENCY_CALLBACK_WINDOW, build_callback_condition
 from kinline.modules.phones.models import ManagedPhone
 from kinline.modules.settings.models import PhoneSettings
+from kinline.statements import CURRENT_TIME
 
 
 class PhoneDetails(NamedTuple):

@@ -8,8 +8,9 @@ from sqlalchemy import ColumnElement, ForeignKey, Index, and_, select, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kinline.clock import get_current_time, get_zone
-from kinline.db import Base, CreationTime, UuidPrimaryKey, inline_enum
+from kinline.db import Base, CreationTime, UuidPrimaryKey
 from kinline.modules.accounts.models import Account, AccountForeignKey, OptionalAccountForeignKey
+from kinline.statements import inline_enum
 
 ONLINE_TIMEOUT = timedelta(minutes=5)
 

@@ -7,7 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import Text, bindparam, cast, func, literal_column, select, update
 
-from kinline.db import db, try_autocommit
+from kinline.db import db
+from kinline.engines import try_autocommit
 from kinline.modules.accounts.models import AuthSession
 from kinline.modules.alerts.models import AlertKind, build_unresolved_alert_condition
 from kinline.modules.devices.auth import IS_DEVICE_PHONE, authenticate_device, require_phone
