@@ -11,7 +11,9 @@ import type { CommandResponse, DeviceConfigResponse, TelemetryRequest } from '@/
 const HEARTBEAT_INTERVAL_MS = 60_000;
 const TELEMETRY_INTERVAL_MS = 15 * 60_000;
 
-export type Readings = Required<Omit<TelemetryRequest, 'phoneId' | 'at' | 'locatedAt'>>;
+export type Readings = Required<Omit<TelemetryRequest, 'phoneId' | 'at' | 'locatedAt'>> & {
+  charging: boolean;
+};
 
 export interface SimulatedPhoneState {
   /** Null until the device is paired. */
