@@ -4,7 +4,7 @@ import gzip
 import json
 import struct
 import sys
-from contextlib import closing
+from contextlib import closing, contextmanager
 from http.client import HTTPConnection
 from io import BytesIO
 from itertools import repeat
@@ -13,6 +13,8 @@ import psutil
 import pytest
 import websocket
 from PIL import Image
+
+from dev.cluster.clients import create_family
 
 MEGABYTE = 1024 * 1024
 MEMORY_HEADROOM_BYTES = 128 * MEGABYTE
@@ -30,13 +32,19 @@ parametrize_bodies = pytest.mark.parametrize(
 pytestmark = pytest.mark.skipif(sys.platform != "linux", reason="prlimit exists on Linux only")
 
 
-@pytest.fixture(scope="module")
-def api(deployment):
+@contextmanager
+def run_capped_api(deployment, headroom_bytes):
     api = deployment.start_api()
     with api.process:
         _, worker = api.process.list_processes()
-        limit = worker.memory_info().data + MEMORY_HEADROOM_BYTES
+        limit = worker.memory_info().data + headroom_bytes
         worker.rlimit(psutil.RLIMIT_DATA, (limit, limit))
+        yield api
+
+
+@pytest.fixture(scope="module")
+def api(deployment):
+    with run_capped_api(deployment, MEMORY_HEADROOM_BYTES) as api:
         yield api
 
 
@@ -101,12 +109,14 @@ def test_gif_that_declares_too_many_pixels_is_not_allocated(family, side):
     assert (response.status_code, response.json()["code"]) == (413, "photoTooLarge")
 
 
-def test_photo_with_transparency_is_not_copied_at_full_size(family):
+def test_photo_with_transparency_is_not_copied_at_full_size(deployment):
     photo = BytesIO()
-    # 72 MB of pixels: `MEMORY_HEADROOM_BYTES` holds one copy but not two.
-    Image.new("RGBA", (8000, 2250)).save(photo, "PNG")
+    Image.new("RGBA", (8192, 8192)).save(photo, "PNG")
 
-    response = family.owner_client.post("/account/media", files={"file": photo.getvalue()})
+    # The pixels take 256 MB, so the headroom holds one copy but not two.
+    with run_capped_api(deployment, headroom_bytes=480 * MEGABYTE) as api:
+        client = create_family(api.url, deployment.smtp_sink).owner_client
+        response = client.post("/account/media", files={"file": photo.getvalue()})
 
     assert response.status_code == 201
 
